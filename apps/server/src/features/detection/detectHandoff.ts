@@ -1,0 +1,11 @@
+import { matchKeyword } from './matchKeyword';
+import { tokenize } from './tokenize';
+
+export type Detection =
+  { kind: 'keyword'; keyword: string; matchedText: string } | { kind: 'request' };
+
+/** Why a customer's message should go to a person, or null when the AI may answer it. */
+export function detectHandoff(text: string, keywords: readonly string[]): Detection | null {
+  const match = matchKeyword(text, tokenize(text), keywords);
+  return match && { kind: 'keyword', ...match };
+}
