@@ -4,8 +4,7 @@ const APOSTROPHES = /[‘’ʼ´]/g;
 
 // Marks that writers freely leave out: Latin, Greek and Cyrillic accents, Arabic and Hebrew vowel
 // points, and the Devanagari nukta. Marks of other scripts spell the word, as does the breve of й.
-const OPTIONAL_MARKS =
-  /(?<!и)\u0306|[\u0300-\u0305\u0307-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20f0\ufe20-\ufe2f]|(?=\p{M})[\u0590-\u06ff]|\u093c/gu;
+const OPTIONAL_MARKS = /(?=\p{M})[\u0300-\u06ff\u093c](?<!и\u0306)/gu;
 const INVISIBLE_OR_TATWEEL = /[\p{Default_Ignorable_Code_Point}\u0640]/gu;
 
 // Letters that Unicode does not decompose, though people type them as their plain neighbours.

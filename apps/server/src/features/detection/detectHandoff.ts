@@ -1,3 +1,4 @@
+import { asksForPerson } from './asksForPerson';
 import { matchKeyword } from './matchKeyword';
 import { tokenize } from './tokenize';
 
@@ -6,6 +7,8 @@ export type Detection =
 
 /** Why a customer's message should go to a person, or null when the AI may answer it. */
 export function detectHandoff(text: string, keywords: readonly string[]): Detection | null {
-  const match = matchKeyword(text, tokenize(text), keywords);
-  return match && { kind: 'keyword', ...match };
+  const tokens = tokenize(text);
+  const match = matchKeyword(text, tokens, keywords);
+  if (match) return { kind: 'keyword', ...match };
+  return asksForPerson(text, tokens) ? { kind: 'request' } : null;
 }

@@ -1,0 +1,43 @@
+import type { Vocabulary } from '../roles';
+
+export const german: Vocabulary = {
+  verbLast: true,
+  phrases: {
+    human: `
+      mensch[en], (echt*|real*|richtig*|lebend*|menschlich*) (person|personen|mitarbeiter|mensch|menschen),
+      menschlich* (hilfe|unterstützung|kontakt|support|wesen|antwort), aus fleisch und blut, persönliche beratung`,
+    staff: `
+      mitarbeiter[in|n], mitarbeitende[n|r], (kunden|service|support)(berater|beraterin|betreuer|mitarbeiter|mitarbeiterin),
+      berater[in], agent[en|in], operator, ansprechpartner[in], sachbearbeiter[in], vorgesetzte[n|r|m], chef[in], manager[in],
+      geschäftsführer[in], (filial|team)leiter[in], leitung, inhaber[in], verkäufer[in], techniker, vertreter[in], experte[n], spezialist[en],
+      verantwortliche[n|r], angestellte[n|r], personal, kunden(service|dienst|support|betreuung|hotline), kunden (service|dienst)`,
+    someone: `jemand[em|en] [anderem|anderen|anderes], irgendjemand[em|en], jmd, person, support, team, kollege[n], kollegin, hotline`,
+    talk: `
+      sprechen, spreche mit, reden, chatten, telefonieren, unterhalten, verbind(e|en|et|ung), verbind, verbunden, weiterleit(en|ung), weitergeleitet werden,
+      weiterverbinden, durchstellen, (stell|stelle|stellen|leite|leiten|leitet) [sie] mich, kontaktier(e|en), kontakt, erreiche[n], anrufen`,
+    want: `
+      will, möchte[n], moechte, brauch[e|en], benötige, hätte, wünsche, verlange, suche, bevorzuge, lieber, bitte, (gib|gebt|geben sie) mir,
+      hol[e|en|t], bekomme[n], nötig, her`,
+    help: `helfen, weiterhelfen, hilft, hilfe von, übernehmen, antworten, kümmern, melden`,
+    present: `gibt es [keinen|keine], gibt's, da, erreichbar, verfügbar, online, frei, anwesend`,
+    bot: `roboter[n], maschine[n], computer, ki, automat[en], künstliche[n|r] intelligenz, automatisch* (antwort|antworten|nachrichten)`,
+    enough: `genug, schluss, keine lust, (kein|keinen) bock, statt, anstatt, abschalten, ausschalten`,
+    not: `nicht, kein[e|en|em|er], ohne, nie`,
+    aside: `
+      bist du, du bist, sind sie, sie sind, ich bin, bin ich, ist das, (spreche|rede|schreibe|chatte) ich, als, ich werde, danke für,
+      (bot|roboter|maschine|ki) oder, wann ist`,
+    own: `mein[e|em|en|er], unser[e|em|en|er]`,
+    thanks: `danke, vielen dank, tschüss`,
+    request: `
+      (um|einen) rückruf, rückruf (bitte|erbeten|anfordern|vereinbaren), (rufen sie|ruft|ruf) mich, mich [bitte|jemand|mal] (zurückrufen|anrufen),
+      (zurückgerufen|angerufen) werden, nicht [mehr] mit dir (reden|sprechen|schreiben)`,
+    alone: `rückruf, [ist] (niemand|keiner|wer) da, ist da (niemand|keiner|wer)`,
+    link: `und, aber, oder, weil, wegen, über, für, dass, wenn, sondern, bezüglich`,
+    filler: `
+      ein[e|em|en|er], nem, nen, ner, der, die, das, dem, den, diese[m|n|r], andere[m|n|r], ihr[e|em|en|er], dein[em|en|er], eur(em|en|er),
+      mit, zu, zum, zur, an, von, vom, aus, auf, ich, mich, mir, wir, sie, du, man, sich, euch, ihnen, kann[st], können, könnte[n|st], könnt, würde, darf, ist,
+      wie, gern[e], jetzt, sofort, endlich, dringend, direkt, persönlich, mal, doch, nur, einfach, auch, noch, mehr, hier, kurz, werden, haben,
+      hallo, guten (tag|morgen|abend), moin, servus, ja, zuständige[n|r]`,
+    other: `(pro|für eine|eine andere) person, (die|viele|alle|für) menschen`,
+  },
+};

@@ -1,0 +1,39 @@
+import type { Vocabulary } from '../roles';
+
+export const italian: Vocabulary = {
+  verbLast: false,
+  phrases: {
+    human: `
+      [essere] umano, umana, umani, (persona|operatore|qualcuno|agente) [di] (vera|vero|reale|fisica|fisico|dal vivo), (vera|vero) (persona|operatore),
+      persone (vere|reali), in carne (e|ed) ossa, assistenza umana, chat dal vivo`,
+    staff: `
+      operat(ore|ori|rice), agente, agenti, consulente, responsabile, addett(o|a), rappresentante, supervisore, dirett(ore|rice),
+      titolare, manager, impiegat(o|a), commess(o|a), dipendente, tecnico, espert(o|a), specialista, incaricato, referente,
+      (tuo|suo|un) (capo|superiore), (il|del) personale, (servizio|assistenza|supporto) (clienti|tecnico|tecnica)`,
+    someone: `qualcuno [altro], qualcun altro, qlcn, qlcuno, persona, assistenza, supporto, assistente, staff, team, collega`,
+    talk: `
+      parlar(e|ne|ci), parlar, parla con, chattare, comunicare, interagire, contattare, contatto, sentire, chiamare, chiama,
+      passa(mi|temi|rmi), mi (passi|passa|passate), mi (puoi|può|potete) passare, trasferi(scimi|temi|rmi), collega(mi|temi|rmi), connett(imi|ermi)`,
+    want: `
+      voglio, vorrei, volevo, desidero, bisogno, serve, necessito, preferisco, preferirei, esigo, pretendo, chiedo, richiedo, cerco, gradirei,
+      dammi, datemi, avere, per (favore|cortesia|piacere), perfavore, cortesemente, gentilmente`,
+    help: `aiutarmi, mi (aiuti|risponda|risponde|contatti), mi (può|possa) (aiutare|rispondere), rispondermi, aiuto (di|da)`,
+    present: `[non] c'è, ci sono, disponibil(e|i), in linea, online, lì`,
+    bot: `macchina, computer, ia, intelligenza artificiale, assistente virtuale, risponditore, (risposta|risposte|messaggi) automatic*`,
+    enough: `basta, stuf(o|a), stanc(o|a), invece (di|del), niente`,
+    not: `non, no, senza, nessun, mai`,
+    aside: `sei, siete, lei è, sono, sto parlando, sembri, ho (già|appena), dopo, grazie (per|di), (bot|robot|macchina) o`,
+    own: `mio, mia, nostro, nostra`,
+    thanks: `grazie, arrivederci`,
+    request: `
+      [ri]chiamatemi, [ri]contattatemi, telefonatemi, essere (richiamat*|ricontattat*|contattat*),
+      (potete|potreste|può) (chiamarmi|richiamarmi|telefonarmi), mi (potete|potreste|può) [ri]chiamare, non voglio parlare con te`,
+    alone: `[ri]chiamami, [ri]chiamarmi, mi [ri]chiam(i|ate), [non] c'è nessuno`,
+    link: `e, ma, o, perché, che, cui, per, riguardo, se, su, quando`,
+    filler: `
+      un, uno, una, il, lo, la, l, i, qualche, altro, altra, questo, vostr(o|a|i), tuo, di, del, dello, della, dell, dei, a, ad, al, all, con, col, in, da,
+      io, mi, ho, si, posso, può, puoi, potete, potrei, potrebbe, possa, poter, è possibile, come [faccio], non riesco, metti, mettimi, mettetemi, mettermi,
+      subito, ora, adesso, urgente, urgentemente, direttamente, solo, più, ciao, salve, buongiorno, buonasera, qui, sì`,
+    other: `operatore (telefonico|mobile|turistico), agente (immobiliare|di viaggio), (a|di|per) persona, (errore|corpo|consumo) umano, capelli umani`,
+  },
+};

@@ -1,0 +1,51 @@
+import type { Vocabulary } from '../roles';
+
+export const portuguese: Vocabulary = {
+  verbLast: false,
+  phrases: {
+    human: `
+      [ser] humano[s], humana, umano, (pessoa|pessoas|gente|alguém|atendente) (real|reais|de verdade),
+      de carne e osso, atendimento (humano|humanizado|pessoal|personalizado), (chat|atendimento|agente) ao vivo,
+      (ajuda|assistência) humana`,
+    staff: `
+      atendente[s], atendent, atendende, agente[s], operador[es], representante, consultor[a], vendedor[a], gerente,
+      supervisor[a], responsável, funcionári(o|a|os), especialista, analista, técnico, colaborador[a], assessor[a],
+      recepcionista, secretária, dono, ouvidoria, sac, (seu|teu|um) (chefe|superior), suporte técnico,
+      (atendimento|apoio|serviço|suporte) ao (cliente|consumidor), central de atendimento, (equipe|equipa) de (suporte|apoio)`,
+    someone: `alguém, algm, alguen, pessoa, pesoa, suporte, atendimento, equipe, equipa, assistente, financeiro`,
+    talk: `
+      falar, fala com, flr, falo com, conversar, contatar, contactar, contato, contacto, conectar, conect(a|e),
+      me (transfere|transfira|transferir|passa|passe|passar|encaminha|encaminhe|encaminhar|direcione|direciona),
+      (transfere|transfira|passa|passe|encaminha|encaminhe) [me] (para|pra|pro), ser transferid(o|a), chama[r], chame,
+      (ligar|ligue me) (para|pra|pro|a), me (atender|atenda|atende), atendid(o|a) por`,
+    want: `
+      quero, qro, kero, queria, queremos, preciso, precisava, precisa, necessito, gostaria, gostava, desejo, prefiro,
+      exijo, solicito, cadê, kd, transferir, aguardando, esperando, por (favor|gentileza), pfv, pfvr, pf, porfavor, sff`,
+    help: `me (ajudar|ajude|ajuda|responder|responda|responde), ajuda de, resolver`,
+    present: `[não] tem, [não] há, existe, teria, aí, disponível, disponíveis, online`,
+    bot: `
+      robô[s], máquina, ia, inteligência artificial, (assistente|atendente|atendimento) (virtual|automático|eletrônico),
+      (resposta|respostas|mensagem|mensagens) automátic*`,
+    enough: `chega, cansei, cansad(o|a), fart(o|a), basta, odeio, (em vez|ao invés) de, nada de`,
+    not: `não, n, nem, sem, nunca, dispenso`,
+    aside: `
+      (você|vc|tu|isso) [não] (é|eh|és), [não] sou, (estou|tô) (falando|a falar), parece, acabei de, vou,
+      depois de, obrigad(o|a) (por|pelo), [já] consegui, (robô|bot|máquina) ou`,
+    own: `meu, minha, nosso, nossa`,
+    thanks: `obrigad(o|a), obg, valeu, vlw, tchau`,
+    request: `
+      (pode|podem|poderia|poderiam) me (ligar|telefonar), (pode|podem) ligar (me|para mim|pra mim), me liguem, liguem me,
+      me (liga|ligue) (no|nesse|neste|agora|quando|hoje|amanhã), não quero falar (com você|com vc|contigo),
+      (quero|aguardo|solicito|receber) uma ligação`,
+    alone: `me (liga|ligue|ligar), (liga|ligue) (me|pra mim|para mim), não (tem|há) ninguém [aí]`,
+    link: `e, mas, ou, porque, pq, que, quem, sobre, se, quando, pois`,
+    filler: `
+      um, uma, o, a, os, as, algum, alguma, outro, outra, nenhum, esse, este, desse, deste, de, do, da, dos, com, c, cm, para, pra,
+      pro, p, ao, em, no, na, por, seu, sua, seus, me, eu, você, vc, vocês, vcs, posso, pode[m], poderia[m], possa,
+      [não] consigo, (tem|há) como, como [faço], é possível, dá, já, agora, logo, urgente, direto, diretamente, só, mais,
+      mesmo, oi, olá, bom dia, boa (tarde|noite), está, tá, estou, aqui, hoje`,
+    other: `
+      agente (de viagens|de viagem|imobiliário), (por|em) pessoa, pessoa (física|jurídica),
+      (recursos|direitos) humanos, (cabelo|erro|consumo|corpo) humano`,
+  },
+};
