@@ -1,10 +1,12 @@
 const NON_ASCII = /[\u0080-\uffff]/;
 const UNEVEN_SPACE = /\s{2,}|[^\S ]/g;
 const APOSTROPHES = /[‘’ʼ´]/g;
+// Normalising takes time quadratic in a run of marks, and no script needs more than 30 in a row.
+const PILED_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
 
 // Marks that writers freely leave out: Latin, Greek and Cyrillic accents, Arabic and Hebrew vowel
 // points, and the Devanagari nukta. Marks of other scripts spell the word, as does the breve of й.
-const OPTIONAL_MARKS = /(?=\p{M})[\u0300-\u06ff\u093c](?<!и\u0306)/gu;
+const OPTIONAL_MARKS = /(?=\p{M})[\u0300-\u06ff](?<!и\u0306)|\u093c/gu;
 const INVISIBLE_OR_TATWEEL = /[\p{Default_Ignorable_Code_Point}\u0640]/gu;
 
 // Letters that Unicode does not decompose, though people type them as their plain neighbours.
@@ -43,6 +45,7 @@ export function fold(text: string): string {
 function foldUnicode(text: string): string {
   return text
     .replace(APOSTROPHES, "'")
+    .replace(PILED_MARKS, '$1')
     .normalize('NFKD')
     .toLowerCase()
     .replace(INVISIBLE_OR_TATWEEL, '')

@@ -33,8 +33,15 @@ export class Dictionary {
   private correct(word: string): string[] {
     const released = word.replace(HELD_LETTER, '$1');
     if (this.words.has(released)) return [released];
-    // A different first or last letter usually makes a different word: "manage", "managed".
-    return this.correctableByEnds.get(ends(word))?.filter((entry) => isTypoOf(entry, word)) ?? [];
+    const unswapped = word.slice(0, -2) + word.slice(-1) + word.slice(-2, -1);
+    if (word.length > MIN_LENGTH_FOR_SWAP && this.correctable(unswapped).includes(unswapped))
+      return [unswapped];
+    return this.correctable(word).filter((entry) => isTypoOf(entry, word));
+  }
+
+  /** A different first or last letter usually makes a different word: "manage", "managed". */
+  private correctable(word: string): readonly string[] {
+    return this.correctableByEnds.get(ends(word)) ?? [];
   }
 }
 

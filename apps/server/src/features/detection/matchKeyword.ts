@@ -18,7 +18,6 @@ interface Needle {
 /** A message under one reading. */
 interface Haystack {
   tokens: readonly Token[];
-  present: ReadonlySet<string>;
   spelling: string;
 }
 
@@ -55,27 +54,26 @@ export function matchKeyword(
   tokens: readonly Token[],
   keywords: readonly string[],
 ): KeywordMatch | null {
+  if (keywords.length === 0) return null;
+  const present = new Set(tokens.concat(compoundsJoined(tokens)).map((token) => token.text));
   const haystacks = new Map<Reading, Haystack>();
   for (const keyword of keywords) {
-    for (const needle of needlesFor(keyword)) {
-      let haystack = haystacks.get(needle.reading);
-      if (!haystack) {
-        haystack = toHaystack(needle.reading(tokens));
-        haystacks.set(needle.reading, haystack);
-      }
-      const found = find(needle, haystack);
+    for (const { reading, firstToken, spelling } of needlesFor(keyword)) {
+      if (!present.has(firstToken)) continue;
+      const haystack = haystacks.get(reading) ?? toHaystack(reading(tokens));
+      haystacks.set(reading, haystack);
+      const found = find(spelling, haystack);
       if (found) return { keyword, matchedText: text.slice(found[0]?.start, found.at(-1)?.end) };
     }
   }
   return null;
 }
 
-function find(needle: Needle, haystack: Haystack): readonly Token[] | null {
-  if (!haystack.present.has(needle.firstToken)) return null;
-  const offset = haystack.spelling.indexOf(needle.spelling);
+function find(spelling: string, haystack: Haystack): readonly Token[] | null {
+  const offset = haystack.spelling.indexOf(spelling);
   if (offset < 0) return null;
   const first = countSeparators(haystack.spelling.slice(0, offset));
-  return haystack.tokens.slice(first, first + countSeparators(needle.spelling) - 1);
+  return haystack.tokens.slice(first, first + countSeparators(spelling) - 1);
 }
 
 function needlesFor(keyword: string): readonly Needle[] {
@@ -98,7 +96,7 @@ function toNeedles(tokens: readonly Token[]): Needle[] {
 }
 
 function toHaystack(tokens: readonly Token[]): Haystack {
-  return { tokens, present: new Set(tokens.map((token) => token.text)), spelling: spell(tokens) };
+  return { tokens, spelling: spell(tokens) };
 }
 
 function spell(tokens: readonly Token[]): string {

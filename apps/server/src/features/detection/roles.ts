@@ -8,20 +8,29 @@ export const ROLES = {
   someone: 'S',
   /** Speaking or being connected: "talk to", "put me through". */
   talk: 'T',
-  /** Wishing or asking: "need", "get me", "please". */
+  /** Being connected, where it goes without saying to whom: "transfer me". */
+  transfer: 'F',
+  /** Wishing or asking: "need", "get me". */
   want: 'W',
+  please: 'Z',
   /** What the person is wanted for: "help me", "take over". */
   help: 'K',
+  /** What the AI is not doing, so that even "someone" means a person: "get back to me". */
+  respond: 'V',
   /** Being there: "is there", "available". */
   present: 'E',
   /** The AI: "bot", "automated replies". */
   bot: 'B',
+  /** The AI only when it is being talked to: "machine", "computer". */
+  machine: 'C',
   /** Having had enough of something: "tired of", "turn off". */
   enough: 'R',
   /** Negation: "don't", "no need". */
   not: 'N',
-  /** Turns a request into a report or a question about the AI: "I was", "are you". */
+  /** Makes it a report, a plan or a job for others: "I was", "I will", "the courier". */
   aside: 'P',
+  /** Says or asks who somebody is: "are you", "I am the". */
+  being: 'I',
   /** Makes the person the customer's own: "my" manager. */
   own: 'M',
   thanks: 'G',
@@ -52,5 +61,7 @@ export type Role = keyof typeof ROLES;
 export interface Vocabulary {
   /** Whether the verb may follow the person: "agent se baat karao". */
   verbLast: boolean;
+  /** Whether a noun can describe the noun after it, as in "agent fee". */
+  stacksNouns: boolean;
   phrases: Readonly<Partial<Record<Role, string>>>;
 }

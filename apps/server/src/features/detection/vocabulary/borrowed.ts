@@ -4,7 +4,7 @@ import type { Vocabulary } from '../roles';
 export const BORROWED_PHRASES: Vocabulary['phrases'] = {
   human: `human [agent], live (agent|chat|support), livechat, real person`,
   staff: `customer (service|care|support), call (center|centre), helpdesk`,
-  want: `please, pls, plz`,
+  please: `please, pls, plz`,
   bot: `bot[s], chatbot[s], chat bot, robot[s], chatgpt`,
   thanks: `thanks, thank you, thx`,
   filler: `hi, hello, hey, ok, okay, sorry`,
