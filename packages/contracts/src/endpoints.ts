@@ -1,0 +1,50 @@
+import { activityEndpoints } from './activity';
+import { alertEndpoints } from './alerts';
+import { authEndpoints } from './auth';
+import { catalogEndpoints, partnerEndpoints, uploadEndpoints } from './catalog';
+import { channelEndpoints } from './channels';
+import { conversationEndpoints } from './conversations';
+import type { Endpoint } from './endpoint';
+import { journeyEndpoints } from './journeys';
+import { memberEndpoints } from './members';
+import { messageEndpoints } from './messages';
+import { notificationEndpoints } from './notifications';
+import { orderEndpoints } from './orders';
+import { overviewEndpoints } from './overview';
+import { platformEndpoints } from './platform';
+import { platformConnectionEndpoints } from './platformConnection';
+import { projectEndpoints } from './projects';
+import { settingsEndpoints } from './settings';
+import { systemEndpoints } from './system';
+
+export const endpoints = {
+  activity: activityEndpoints,
+  alerts: alertEndpoints,
+  auth: authEndpoints,
+  catalog: catalogEndpoints,
+  channels: channelEndpoints,
+  conversations: conversationEndpoints,
+  journeys: journeyEndpoints,
+  members: memberEndpoints,
+  messages: messageEndpoints,
+  notifications: notificationEndpoints,
+  orders: orderEndpoints,
+  overview: overviewEndpoints,
+  partners: partnerEndpoints,
+  platform: platformEndpoints,
+  platformConnection: platformConnectionEndpoints,
+  projects: projectEndpoints,
+  settings: settingsEndpoints,
+  system: systemEndpoints,
+  uploads: uploadEndpoints,
+} satisfies Record<string, Record<string, Endpoint>>;
+
+/** The path and query string that a request to this endpoint goes to. */
+export function addressOf(endpoint: Endpoint, request: object = {}): string {
+  const { query = {}, ...params } = request as { query?: object } & Record<string, unknown>;
+  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(String(params[name])),
+  );
+  const pairs = Object.entries(query).filter(([, value]) => value !== undefined && value !== '');
+  return pairs.length > 0 ? `${path}?${new URLSearchParams(pairs).toString()}` : path;
+}
