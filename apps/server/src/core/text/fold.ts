@@ -1,6 +1,6 @@
 const NON_ASCII = /[\u0080-\uffff]/;
 const UNEVEN_SPACE = /\s{2,}|[^\S ]/g;
-const APOSTROPHES = /[‘’ʼ´]/g;
+const APOSTROPHES = /[‘’´]/g;
 // Normalising takes time quadratic in a run of marks, and no script needs more than 30 in a row.
 const PILED_MARKS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu;
 
@@ -22,6 +22,7 @@ const PLAIN_LETTERS: Readonly<Record<string, string>> = {
   ł: 'l',
   ø: 'o',
   ς: 'σ',
+  ʼ: "'",
   '\u0671': '\u0627', // alef wasla → alef
   '\u0629': '\u0647', // teh marbuta → heh
   '\u0649': '\u064a', // alef maksura → yeh

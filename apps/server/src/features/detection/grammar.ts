@@ -63,10 +63,12 @@ const EVERY_LANGUAGE: Grammar = {
     talk + any(few(want) + person, unknown + named),
     // is there anyone who I can talk to
     any(clauseStart, want, present) + maybe(link) + person + few(want, present, link) + talk,
+    // is there someone in the office that I can call
+    present + person + unknown + few(want, link) + talk + partEnd,
     // I need a manager
     want + named + unqualified,
     // I'd prefer a properly trained human
-    any(want, talk, present) + maybe(unknown) + maybe(unknown) + human + unqualified,
+    any(want, talk, present) + maybe(unknown, link) + maybe(unknown) + human + unqualified,
     human + unknown + maybe(unknown) + any(talk, help, respond),
     // I need a person
     partStart + some(want) + person + few(want) + clauseEnd,
@@ -79,7 +81,8 @@ const EVERY_LANGUAGE: Grammar = {
     clauseStart + human + few(named, someone) + clauseEnd,
     named + named + named,
     // please call me; have someone call me
-    any(partStart, want, person) + any(alone, transfer) + few(want) + partEnd,
+    any(partStart, want) + any(alone, transfer) + few(want) + partEnd,
+    any(person + few(want, link) + alone, alone + person),
     // is an agent available
     any(present + named, named + present) + few(named, present, want) + partEnd,
     // anyone there?
@@ -113,6 +116,8 @@ const VERB_LAST: Grammar = {
   requests: [
     // kisi se baat karao
     any(named + unknown, person) + few(want) + talk,
+    // ich möchte mit jemandem über die Rechnung sprechen
+    want + person + any(link + some(unknown), unknown) + talk,
     // temsilci istiyorum
     named + want,
   ],

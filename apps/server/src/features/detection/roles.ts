@@ -29,7 +29,7 @@ export const ROLES = {
   not: 'N',
   /** Makes it a report, a plan or a job for others: "I was", "I will", "the courier". */
   aside: 'P',
-  /** Says or asks who somebody is: "are you", "I am the". */
+  /** Describes people rather than asks for one: "are you", "I am the", "how many". */
   being: 'I',
   /** Makes the person the customer's own: "my" manager. */
   own: 'M',
@@ -61,7 +61,7 @@ export type Role = keyof typeof ROLES;
 export interface Vocabulary {
   /** Whether the verb may follow the person: "agent se baat karao". */
   verbLast: boolean;
-  /** Whether a noun can describe the noun after it, as in "agent fee". */
+  /** Whether an unknown word straight after a noun usually forms a compound: "agent fee". */
   stacksNouns: boolean;
   phrases: Readonly<Partial<Record<Role, string>>>;
 }

@@ -18,20 +18,22 @@ export const french: Vocabulary = {
       (service|support|assistance|relation) (client|clients|clientèle|technique|à la clientèle),
       service après vente, sav, membre de (l'équipe|votre équipe), chargé[e] de clientèle,
       service d'assistance, (centre|service) d'(appel|aide), hotline, modérateur, comptabilité,
-      accueil, service (commercial|facturation|réclamation)`,
+      accueil, service (commercial|facturation|réclamation), la direction, secrétaire,
+      réceptionniste, standardiste, propriétaire, gestionnaire, préposé[e], administrateur,
+      patron[ne]`,
     someone: `
       quelqu'un [d'autre], quelqun, quelquin, qqn, qqun, qq1, kelkun, une [autre] personne,
-      support, assistance, (votre|l') équipe, au service`,
+      support, assistance, (votre|l') équipe, au service, assistant[e], (un|votre) collègue`,
     talk: `
       parler, parlé (à|avec), parlez (à|avec), discuter, échanger, dialoguer, chatter, tchatter,
       communiquer, m'entretenir, joindre, contacter, appeler, appelez,
-      en (relation|contact|communication), (passez|passe) moi, me passer,
-      me (transférer|rediriger|diriger|basculer), me connecter (à|avec),
+      en (relation|contact|communication), (passez|passe) moi, me passer, me connecter (à|avec),
       être (transféré|transférée|redirigé), avoir affaire, contact(ez|e), appelle, parle (à|avec),
       joignez, causer, m'adresser à, me plaindre (à|au), que je parle (à|avec), me (passez|passes),
       transfér(ez|er) (ma|cette|la) (demande|conversation), (connectez|connecte) moi,
-      (à l'aise|voir ça|voir cela) avec`,
-    transfer: `(transférez|transfère|redirigez) moi`,
+      (à l'aise|voir ça|voir cela) avec, me (diriger|basculer), transfert (vers|à|au),
+      transférer (vers|au)`,
+    transfer: `(transférez|transfère|redirigez) moi, me (transférer|rediriger)`,
     want: `
       veux, veut, voudrais, voudrai, voulais, souhaite[rais], [j']aimerais, [j']aimerai, besoin,
       préfère, préférerais, [j']exige, demande, désire, cherche, avoir, obtenir,
@@ -49,7 +51,7 @@ export const french: Vocabulary = {
       ia, intelligence artificielle, automate, répondeur, assistant virtuel,
       (réponse|réponses|message|messages) automatique[s]`,
     machine: `machine, ordinateur`,
-    enough: `marre, assez, ras le bol, stop, arrête[z], au lieu, (veux|veut) plus`,
+    enough: `marre, assez, ras le bol, stop, arrête[z], au lieu, (veux|veut) plus, refuse, déteste`,
     not: `pas [la peine], sans, jamais, inutile, aucun, plus besoin`,
     aside: `
       je viens de, je vais, après, j'ai pu, (j'ai|déjà|avoir) parlé (à|avec),
@@ -57,7 +59,7 @@ export const french: Vocabulary = {
       j'ai [déjà] (contacté|appelé)`,
     being: `
       (es|êtes) (tu|vous), tu es, t'es, vous êtes, je suis, (suis|es|êtes) pas, c'est, comme,
-      tu (aimerais|veux|voudrais) être, devenir`,
+      tu (aimerais|veux|voudrais) être, devenir, combien`,
     own: `mon, ma, mes, notre, son`,
     thanks: `merci, au revoir`,
     request: `
@@ -66,7 +68,7 @@ export const french: Vocabulary = {
       me rappeler (au|sur|demain), veux pas (te|vous) parler,
       (parler à|joindre|contacter) (mon conseiller|ma conseillère),
       (à|avec) qui (puis je|je peux|dois je|est ce que je peux|peut on) (parler|m'adresser),
-      (parler|discuter) (par|au) téléphone, de vive voix`,
+      (parler|discuter) (par|au) téléphone, de vive voix, (rappelez|appelez) moi à`,
     alone: `
       (rappelez|appelez|appelle) moi, me rappeler, m'appeler, me rappelle, m'appelle,
       [il] [n'] y a personne`,
@@ -78,7 +80,7 @@ export const french: Vocabulary = {
       pourrais, pourriez, pourrait, puisse, est ce (que|qu), est [il], [c'est] possible, serait il,
       comment, être, mis, mise, mettre, mettez, mets, maintenant, tout de suite, immédiatement,
       vite, urgent, directement, juste, vraiment, plutôt, bonjour, bonsoir, salut, allô, ici,
-      (arrive|peux) pas, vrai[s|e], aussi, sont`,
+      (arrive|peux) pas, vrai[s|e], aussi, sont, enfin, rapidement, simplement, alors, bien`,
     other: `
       (me|nous|vous|m'a|m'avez|de|à) conseill(er|é), agent (immobilier|de voyage|nettoyant),
       opérateur (mobile|téléphonique), pour une personne,

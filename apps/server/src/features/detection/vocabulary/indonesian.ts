@@ -13,7 +13,8 @@ export const indonesian: Vocabulary = {
       manajer[nya], manager[nya], supervisor, spv, atasan[nya|mu], owner[nya], pemilik[nya],
       (customer|costumer|kastemer) (service|servis|servicenya),
       (layanan|dukungan) (pelanggan|konsumen), tim (support|dukungan|cs), perwakilan, teknisi,
-      konsultan, penanggung jawab, adminnya, orangnya`,
+      konsultan, penanggung jawab, adminnya, orangnya, manajemen[nya], pimpinan[nya], bos[nya],
+      resepsionis, sales[nya], pengelola, moderator, kasir`,
     someone: `orang [lain], org, seseorang, admin, mimin, penjual[nya], seller, tim, support`,
     talk: `
       [ber]bicara, ngomong, [me]ngobrol, chat[ting] (dengan|dgn|sama|sm|ke|langsung),
@@ -23,14 +24,17 @@ export const indonesian: Vocabulary = {
       (komplain|lapor|tanya) (ke|sama)`,
     want: `
       mau, mo, ingin, pengen, pengin, pingin, pgn, butuh, perlu, minta, mana, cari, oper, ganti ke,
-      chat, telepon, telpon, nunggu[in], menunggu, (sudah|udah) (mau|minta), saya bilang`,
+      chat, telepon, telpon, nunggu[in], menunggu, (sudah|udah) (mau|minta), saya bilang, kasih,
+      mending, lebih baik`,
     please: `tolong, tlg, mohon, dong, donk, plis, pliss`,
     help: `bantu, membantu, dibantu, bantuan, balas, bales, jawab, respon, melayani`,
+    respond: `[di]ambil alih`,
     present: `ada[kah], (gak|ga|nggak|tidak) ada, online, tersedia, aktif, standby`,
     bot: `
-      mesin, ai, botnya, (balasan|jawaban|pesan|balas|chat) (otomatis|template),
-      auto (reply|replay), asisten virtual`,
-    enough: `capek, cape, bosan, bosen, males, malas, stop, matikan, matiin, cukup`,
+      mesin, botnya, (balasan|jawaban|pesan|balas|chat) (otomatis|template), auto (reply|replay),
+      asisten virtual, (sama|dengan|dgn|pakai|pake|dijawab|dibalas) ai`,
+    enough: `
+      capek, cape, bosan, bosen, males, malas, stop, matikan, matiin, cukup, berhenti, hentikan`,
     not: `
       (tidak|tdk|tak|gak|ga|gk|nggak|ngga|enggak) (mau|ingin|perlu|usah|butuh|jadi), gamau, gausah,
       gaperlu, jangan [pakai|pake], jgn, bukan, tanpa, ogah`,
@@ -54,11 +58,11 @@ export const indonesian: Vocabulary = {
       anda, kamu, seorang, nya, ini, bisa[kah], bs, boleh[kah], apa[kah], bagaimana, gimana,
       cara[nya], langsung, sekarang, segera, cepat, aja, saja, ya, yah, deh, sih, nih, kah, lagi,
       gak, ga, gk, nggak, tidak, kak, ka, min, gan, mas, mbak, pak, bu, halo, hai, permisi, sini,
-      sana, disini, disana, pihak, bagian, diajak`,
+      sana, disini, disana, pihak, bagian, diajak, pakai, pake, nomor`,
     other: `
       (jadi|menjadi|daftar) agen, agen (travel|resmi|pulsa|jne), operator (seluler|kartu),
       (biaya|potongan) admin, (satu|dua|per|berapa) orang, orang tua,
       (atasan|manajer|karyawan) saya, rambut manusia,
-      (halo|hai|hi|hallo|pagi|siang|sore|malam|permisi|ok|oke|kak) (admin|mimin)`,
+      (halo|hai|hi|hallo|pagi|siang|sore|malam|permisi|ok|oke|kak) (admin|mimin), kasih ke`,
   },
 };

@@ -14,7 +14,8 @@ export const italian: Vocabulary = {
       supervisore, dirett(ore|rice), titolare, manager, impiegat(o|a), commess(o|a), dipendente,
       tecnico, espert(o|a), specialista, incaricato, referente, (tuo|suo|un) (capo|superiore),
       (il|del) personale, (servizio|assistenza|supporto) (clienti|tecnico|tecnica),
-      amministrazione, reparto, la persona (responsabile|incaricata)`,
+      amministrazione, reparto, la persona (responsabile|incaricata), direzione, gestore,
+      proprietari(o|a), segreteria, centralino, venditore, moderatore, amministratore, reception`,
     someone: `
       qualcuno [altro], qualcun altro, qlcn, qlcuno, persona, assistenza, supporto, assistente,
       staff, team, (un|tuo|suo) collega, ufficio`,
@@ -22,28 +23,31 @@ export const italian: Vocabulary = {
       parlar(e|ne|ci), parlar, parla con, chattare, comunicare, interagire, contattare, contatto,
       sentire, chiamare, chiama, passa(mi|temi|rmi), mi (passi|passa|passate),
       mi (puoi|può|potete) passare, collega(mi|temi|rmi), connett(imi|ermi), contatt(a|ate),
-      chiamate, trasferirmi`,
-    transfer: `trasferi(scimi|temi)`,
+      chiamate, inoltra(mi|temi), indirizzami`,
+    transfer: `trasferi(scimi|temi), trasferirmi`,
     want: `
       voglio, vorrei, volevo, desidero, bisogno, serve, necessito, preferisco, preferirei, esigo,
       pretendo, chiedo, richiedo, cerco, gradirei, dammi, datemi, avere, aspetto, attendo,
-      aspettando, ho (detto|chiesto)`,
+      aspettando, ho (detto|chiesto), trasferisci, trasferire`,
     please: `per (favore|cortesia|piacere), perfavore, cortesemente, gentilmente`,
     help: `aiutarmi, aiuto (di|da), mi (aiuti|aiuta), aiutare`,
     respond: `
       [mi] (risponda|risponde), mi (contatti|ricontatti), rispondere, rispondermi, contattarmi,
-      mi (chiamasse|richiamasse|contattasse|rispondesse), ricontattarmi`,
-    present: `[non] c'è, ci sono, disponibil(e|i), in linea, online, lì, qui`,
+      mi (chiamasse|richiamasse|contattasse|rispondesse), ricontattarmi, intervenire, intervenga`,
+    present: `
+      [non] c'è, ci sono, disponibil(e|i), in linea, online, lì, qui, è (disponibile|online)`,
     bot: `
       ia, intelligenza artificiale, assistente virtuale, risponditore,
       (risposta|risposte|messaggi) automatic*`,
     machine: `macchina, computer`,
-    enough: `basta, stuf(o|a), stanc(o|a), invece (di|del), niente, sono (stuf|stanc)(o|a)`,
-    not: `non, no, senza, nessun, mai`,
+    enough: `
+      basta, stuf(o|a), stanc(o|a), invece (di|del), niente, sono (stuf|stanc)(o|a), smettila,
+      smettetela, smetti, mi rifiuto, odio`,
+    not: `non, no, senza, nessun, mai, non parlo`,
     aside: `
       sto parlando, ho (già|appena), dopo, grazie (per|di), (bot|robot|macchina) o, corriere,
       fattorino, autista`,
-    being: `sei, siete, lei è, sono, sembri`,
+    being: `sei, siete, lei è, sono, sembri, quant(i|e)`,
     own: `mio, mia, nostro, nostra`,
     thanks: `grazie, arrivederci`,
     request: `
@@ -59,9 +63,11 @@ export const italian: Vocabulary = {
       dello, della, dell, dei, a, ad, al, all, con, col, in, da, io, mi, ho, si, posso, può, puoi,
       potete, potrei, potrebbe, possa, poter, è possibile, come [faccio], non riesco, metti,
       mettimi, mettetemi, mettermi, subito, ora, adesso, urgente, urgentemente, direttamente, solo,
-      più, ciao, salve, buongiorno, buonasera, sì, ver(o|a|i), anche`,
+      più, ciao, salve, buongiorno, buonasera, sì, ver(o|a|i), anche, finalmente, immediatamente,
+      allora, magari, pronto, scusi, scusa, ehi, proprio, usare, davvero`,
     other: `
       operatore (telefonico|mobile|turistico), agente (immobiliare|di viaggio), (a|di|per) persona,
-      (errore|corpo|consumo) umano, capelli umani, la persona`,
+      (errore|corpo|consumo) umano, capelli umani, la persona,
+      (trasferisci|trasferire) a (qualcuno|una persona|un'altra persona)`,
   },
 };

@@ -11,8 +11,9 @@ export const vietnamese: Vocabulary = {
       (tư vấn|tổng đài|hỗ trợ|chuyên|điện thoại|kỹ thuật|quản trị) viên, tvv, tổng đài, cskh,
       (chăm sóc|dịch vụ|hỗ trợ) khách hàng, [người] quản (lý|lí), chủ (shop|cửa hàng|quán),
       cấp trên, giám đốc, admin, (người|ng) (phụ trách|đại diện|tư vấn|hỗ trợ|trực|có thẩm quyền),
-      (bộ phận|đội|đội ngũ) (hỗ trợ|kỹ thuật), bạn tư vấn, kế toán, (qua|sang|cho|với) bộ phận`,
-    someone: `ai đó, người [khác], nhờ ai`,
+      (bộ phận|đội|đội ngũ) (hỗ trợ|kỹ thuật), bạn tư vấn, kế toán, (qua|sang|cho|với) bộ phận,
+      bên hỗ trợ, lễ tân, (người|nhân viên) bán, trưởng (phòng|nhóm), sếp (ra|bạn|của bạn)`,
+    someone: `ai đó, người [khác], nhờ ai [đó]`,
     talk: `
       gặp, nói chuyện, nc với, trò chuyện, trao đổi, (chat|nói|nhắn|nhắn tin|làm việc) (với|vs),
       kết nối, nối máy, liên (hệ|lạc), chuyển (máy|tôi|mình|em), gọi`,
@@ -20,10 +21,10 @@ export const vietnamese: Vocabulary = {
     please: `làm ơn, vui lòng`,
     help: `
       (hỗ trợ|tư vấn|giúp|trả lời) [cho|giúp] (tôi|mình|em), trả lời, rep, giải quyết,
-      tư vấn trực tiếp`,
-    present: `có, ở (đó|đây), online, onl, đang trực, trực`,
+      tư vấn trực tiếp, vào hỗ trợ`,
+    present: `có, ở (đó|đây), online, onl, đang trực, trực, có (đó|đây)`,
     bot: `(với|vs) máy, máy trả lời, người máy, trợ lý ảo, (trả lời|tin nhắn) tự động`,
-    enough: `chán, tắt, thay vì, dẹp`,
+    enough: `chán, tắt, thay vì, dẹp, (đừng|ngừng) (gửi|nhắn)`,
     not: `(không|ko|k|kh|hông|chẳng|chưa) (cần|muốn|thích|phải), đừng, khỏi`,
     aside: `đã, vừa, sẽ, (bot|máy|robot) hay, shipper, tài xế, bưu tá, mai, đang nói chuyện`,
     being: `(bạn|đây|em|tôi|mình) [có phải] là, (bạn|đây) có phải`,
@@ -39,7 +40,8 @@ export const vietnamese: Vocabulary = {
     filler: `
       với, vs, cho, tôi, mình, mk, em, e, anh, chị, tui, bạn, shop, ad, một, của, bên, sang, qua,
       đến, được, đc, không, ko, k, có thể, nào, hãy, giúp, giùm, trực tiếp, ngay, bây giờ, luôn,
-      đi, ạ, nhé, nha, ơi, vậy, nữa, này, con, alo, [xin] chào, làm sao, làm thế nào`,
+      đi, ạ, nhé, nha, ơi, vậy, nữa, này, con, alo, [xin] chào, làm sao, làm thế nào, vào, thử, lẹ,
+      nhanh`,
     other: `
       nhân viên (giao hàng|văn phòng), người (nhận|gửi|yêu|nhà|thân|lớn|giao|dùng|mua),
       quản lý (đơn|tài khoản|kho|của tôi), tuyển nhân viên, cho một người, có (người|ai đó) gọi`,
