@@ -3,7 +3,15 @@ import * as z from 'zod';
 import { channelKinds } from './channels';
 import { conversationStatuses, type ConversationStatus } from './conversationRules';
 import type { Endpoint } from './endpoint';
-import { choiceField, id, instant, pageOf, pageQuery, searchField } from './fields';
+import {
+  choiceField,
+  id,
+  instant,
+  pageOf,
+  pageQuery,
+  searchField,
+  seenVersionField,
+} from './fields';
 import { senders } from './messages';
 
 export const conversation = z.object({
@@ -57,7 +65,7 @@ export const inboxFilterStatuses: Record<InboxFilter, readonly ConversationStatu
   closed: ['closed'],
 };
 
-const seenVersion = z.object({ version: z.int32().nonnegative().optional() });
+const seenVersion = z.object({ version: seenVersionField });
 
 const versionedMove = {
   method: 'POST',

@@ -38,13 +38,3 @@ export const endpoints = {
   system: systemEndpoints,
   uploads: uploadEndpoints,
 } satisfies Record<string, Record<string, Endpoint>>;
-
-/** The path and query string that a request to this endpoint goes to. */
-export function addressOf(endpoint: Endpoint, request: object = {}): string {
-  const { query = {}, ...params } = request as { query?: object } & Record<string, unknown>;
-  const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(String(params[name])),
-  );
-  const pairs = Object.entries(query).filter(([, value]) => value !== undefined && value !== '');
-  return pairs.length > 0 ? `${path}?${new URLSearchParams(pairs).toString()}` : path;
-}

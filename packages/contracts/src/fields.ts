@@ -57,6 +57,9 @@ export const externalIdField = textField(limits.externalId, 'Give an id.');
 
 export const searchField = optionalTextField(limits.search).optional();
 
+/** The version of the conversation that the user's screen showed. */
+export const seenVersionField = z.int32().nonnegative().optional();
+
 export const flagField = z.union([z.boolean(), z.stringbool()], 'Use true or false.').optional();
 
 const PAGE_SIZE_ERROR = `Use a whole number from 1 to ${limits.page.max}.`;

@@ -5,6 +5,7 @@ export * from './auth';
 export * from './businessHours';
 export * from './catalog';
 export * from './channels';
+export * from './client';
 export * from './conversationRules';
 export * from './conversations';
 export * from './endpoint';

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 
 import type { Endpoint } from './endpoint';
-import { externalIdField, id, instant, pageOf, pageQuery, textField } from './fields';
+import {
+  externalIdField,
+  id,
+  instant,
+  pageOf,
+  pageQuery,
+  seenVersionField,
+  textField,
+} from './fields';
 import { limits } from './limits';
 
 export const senders = ['customer', 'ai', 'operator'] as const;
@@ -41,7 +49,7 @@ export const messageEndpoints = {
     path: '/conversations/:id/messages',
     summary: 'Reply as the holder; a repeated `clientId` stores nothing more',
     access: 'member',
-    body: z.object({ clientId: externalIdField, text: replyTextField }),
+    body: z.object({ clientId: externalIdField, text: replyTextField, version: seenVersionField }),
     response: message,
     creates: true,
   },
