@@ -1,0 +1,18 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+// Connection exceptions, exhausted resources and shutdowns.
+const OUTAGE_CODES = /^(08|53|57)/;
+
+export class DatabaseAwayError extends Error {
+  static rethrow(this: unknown, cause: unknown): never {
+    throw new DatabaseAwayError('The database cannot be reached.', { cause });
+  }
+}
+
+export function isDatabaseAway(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError)) return error instanceof DatabaseAwayError;
+  const { cause } = error;
+  if (!(cause instanceof pg.DatabaseError)) return true;
+  return cause.severity === 'FATAL' || OUTAGE_CODES.test(cause.code ?? '');
+}

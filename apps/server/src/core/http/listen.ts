@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { getRequestListener } from '@hono/node-server';
+
+import { SECOND } from '../clock';
+import { rootCause } from '../log';
+import type { Services } from '../services';
+import { StartupError } from '../settings';
+import type { HttpApp } from './api';
+
+const LONGEST_FAREWELL_MS = 20 * SECOND;
+
+export interface Listener {
+  port: number;
+  /** Takes no more connections, and answers the requests in flight. */
+  close(): Promise<void>;
+}
+
+export async function listen({ settings, realtime }: Services, app: HttpApp): Promise<Listener> {
+  const answer = getRequestListener(app.fetch);
+  // Longer than a proxy keeps an idle connection, so that it is never the proxy that is surprised.
+  const server = createServer({ keepAliveTimeout: 95 * SECOND }, (request, response) => {
+    if (!server.listening) response.setHeader('connection', 'close');
+    void answer(request, response);
+  });
+  realtime.attach(server);
+
+  await once(server.listen(settings.port, settings.host), 'listening').catch((error: unknown) => {
+    throw new StartupError(`HOST and PORT cannot be listened on: ${rootCause(error).message}`);
+  });
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async close() {
+      const closingIdle = setInterval(() => server.closeIdleConnections(), 100);
+      const deadline = setTimeout(() => server.closeAllConnections(), LONGEST_FAREWELL_MS);
+      await realtime.close();
+      clearInterval(closingIdle);
+      clearTimeout(deadline);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { and, eq, isNull, lt, lte, min, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import type { Db } from '../db/database';
+import { increment } from '../db/expressions';
+import { prepared, type Slots } from '../db/prepared';
+import { outbox } from '../db/schema';
+
+export type Job = typeof outbox.$inferSelect;
+
+export const CLAIM_SIZE = 16;
+
+// Leases follow the database's clock, which every process shares.
+const leaseEnd = sql`now() + interval '15 seconds'`;
+
+export const insertJob = prepared((db, $: Slots<Omit<Job, 'id' | 'attempts' | 'leasedUntil'>>) => {
+  const { kind, payload, lane, line, runAt, createdAt } = $;
+  return db.insert(outbox).values({ kind, payload, lane, line, runAt, createdAt });
+});
+
+export const claimJobs = prepared((db, $: Slots<{ now: string; fullLanes: string[] }>) => {
+  const queued = alias(outbox, 'queued');
+  const headOfLine = db
+    .select({ id: min(queued.id) })
+    .from(queued)
+    .where(eq(queued.line, outbox.line));
+  const due = db
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(
+      and(
+        lte(outbox.runAt, $.now),
+        or(isNull(outbox.leasedUntil), lt(outbox.leasedUntil, sql`now()`)),
+        sql`${outbox.lane} <> all(${$.fullLanes})`,
+        or(isNull(outbox.line), eq(outbox.id, headOfLine)),
+      ),
+    )
+    .orderBy(outbox.runAt, outbox.id)
+    .limit(CLAIM_SIZE)
+    .for('update', { skipLocked: true });
+  return db
+    .update(outbox)
+    .set({ leasedUntil: leaseEnd, attempts: increment(outbox.attempts) })
+    .where(sql`${outbox.id} = any(array${due})`)
+    .returning();
+});
+
+type Claim = Pick<Job, 'id' | 'attempts'>;
+
+// The attempt number keeps a worker whose lease ran out from touching its successor's claim.
+const isClaim = ($: Slots<Claim>) => and(eq(outbox.id, $.id), eq(outbox.attempts, $.attempts));
+
+export const finishJob = prepared((db, $: Slots<Claim>) => db.delete(outbox).where(isClaim($)));
+
+export const postponeJob = prepared((db, $: Slots<Claim & { retryAt: string }>) =>
+  db.update(outbox).set({ runAt: $.retryAt, leasedUntil: null }).where(isClaim($)),
+);
+
+export async function renewLeases(db: Db, ids: number[]): Promise<void> {
+  await db
+    .update(outbox)
+    .set({ leasedUntil: leaseEnd })
+    .where(sql`${outbox.id} = any(${sql.param(ids)}) and ${outbox.leasedUntil} is not null`);
+}
