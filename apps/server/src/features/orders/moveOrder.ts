@@ -14,6 +14,7 @@ import { lockRow } from '../../core/db/locks';
 import { orders } from '../../core/db/schema';
 import { Refusal } from '../../core/http/refusals';
 import { settleAlert } from '../alerts/acknowledgeAlert';
+import { tellPlatform } from '../webhooks/tellPlatform';
 import { asTarget, readOrder } from './orderRecord';
 
 function moveOrder(
@@ -37,6 +38,7 @@ function moveOrder(
 
     const order = await readOrder(change.tx, id);
     change.emit(order.projectId, 'order:updated', order);
+    await tellPlatform(change, order, { type: 'order.status_changed', data: order });
     return order;
   });
 }
