@@ -15,6 +15,10 @@ export function notYourProject(): Refusal {
   return new Refusal('forbidden', 'You do not have access to this project.');
 }
 
+export function notSuperAdmin(): Refusal {
+  return new Refusal('forbidden', 'Only a super admin can do this.');
+}
+
 const selectKey = forEachOwner((projectIdOf) =>
   prepared((db, $: Slots<{ keyHash: string; recordId: string | null }>) =>
     db
@@ -52,7 +56,7 @@ async function admitPerson(
   await services.rates.spend('sessionCalls', sessionId);
 
   if ((access === 'superAdmin' || access === 'projectAdmin') && !user.isSuperAdmin) {
-    throw new Refusal('forbidden', 'Only a super admin can do this.');
+    throw notSuperAdmin();
   }
   if (!record) return { services, user, sessionId };
   if (!project) throw notFound();

@@ -1,7 +1,8 @@
 import type { Member, Role } from '@shopbell/contracts';
-import { and, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import { editAccount, ensureAccount } from '../../core/access/accounts';
+import { notSuperAdmin } from '../../core/access/admit';
 import type { Staff } from '../../core/access/callers';
 import { Change } from '../../core/change';
 import { takeTurn } from '../../core/db/locks';
@@ -20,6 +21,9 @@ function changeAccess<Result>(
 ): Promise<Result> {
   return Change.apply(staff, async (change) => {
     await takeTurn(change.tx, 'access');
+    // The caller may have been demoted while this call waited for its turn.
+    const isStillAdmin = and(eq(users.id, staff.user.id), users.isSuperAdmin);
+    if ((await change.tx.$count(users, isStillAdmin)) === 0) throw notSuperAdmin();
     return work(change);
   });
 }
