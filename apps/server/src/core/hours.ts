@@ -1,46 +1,58 @@
-import { TZDateMini } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { weekdays, type BusinessHours } from '@shopbell/contracts';
+
+import { DAY, HOUR, MINUTE } from './clock';
 
 export interface Hours {
   businessHours: BusinessHours;
   timezone: string;
 }
 
-function* openingsAround(
-  week: NonNullable<BusinessHours>,
-  timezone: string,
-  now: number,
-): Generator<{ start: number; end: number }> {
-  const today = new TZDateMini(now, timezone);
-  const instantOf = (daysAhead: number, time: string): number => {
-    const [hours = 0, minutes = 0] = time.split(':').map(Number);
-    const day = today.getDate() + daysAhead;
-    return +new TZDateMini(today.getFullYear(), today.getMonth(), day, hours, minutes, timezone);
-  };
+type Week = NonNullable<BusinessHours>;
 
-  // From yesterday, whose hours may run past midnight. A clock change can swallow a short opening,
-  // so the search spans two weeks.
-  for (let daysAhead = -1; daysAhead <= 14; daysAhead++) {
-    const weekday = weekdays.at((today.getDay() + daysAhead - 1) % 7) ?? 'mon';
-    const openings = (week[weekday] ?? []).toSorted((a, b) => (a.open < b.open ? -1 : 1));
-    for (const { open, close } of openings) {
-      const start = instantOf(daysAhead, open);
-      const end = instantOf(close > open ? daysAhead : daysAhead + 1, close);
-      if (start < end) yield { start, end };
-    }
-  }
+const WEEK = 7 * DAY;
+const A_MONDAY = Date.UTC(2024, 0, 1);
+
+const wrap = (ms: number, period: number): number => ((ms % period) + period) % period;
+const startOfMinute = (ms: number): number => ms - wrap(ms, MINUTE);
+
+function sinceMidnight(time: string): number {
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  return hours * HOUR + minutes * MINUTE;
 }
 
-function findOpensAt(
-  week: NonNullable<BusinessHours>,
-  timezone: string,
-  now: number,
-): string | null {
-  for (const { start, end } of openingsAround(week, timezone, now)) {
-    if (now < start) return new Date(start).toISOString();
-    if (now < end) break;
+/** How far a wall clock must run until it shows a time within the hours. */
+function waitOnWallClock(week: Week, wallTime: number): number {
+  const waits = weekdays.flatMap((weekday, day) =>
+    (week[weekday] ?? []).map(({ open, close }) => {
+      const length = wrap(sinceMidnight(close) - sinceMidnight(open), DAY) || DAY;
+      const sinceOpening = wrap(wallTime - (A_MONDAY + day * DAY + sinceMidnight(open)), WEEK);
+      return sinceOpening < length ? 0 : WEEK - sinceOpening;
+    }),
+  );
+  return Math.min(...waits);
+}
+
+/** The hours follow the wall clock: a skipped hour never comes, and a repeated one comes twice. */
+function firstOpenMinute(week: Week, timezone: string, from: number): number {
+  const offsetAt = (time: number): number => tzOffset(timezone, new Date(time)) * MINUTE;
+  const offset = offsetAt(from);
+  const opening = from + waitOnWallClock(week, from + offset);
+  if (offsetAt(opening) === offset) return opening;
+
+  // The clocks change on the way, so find that minute by halving and look again from there.
+  let [before, after] = [from, opening];
+  while (after - before > MINUTE) {
+    const middle = startOfMinute((before + after) / 2);
+    if (offsetAt(middle) === offset) before = middle;
+    else after = middle;
   }
-  return null;
+  return firstOpenMinute(week, timezone, after);
+}
+
+function findOpensAt(week: Week, timezone: string, now: number): string | null {
+  const opening = firstOpenMinute(week, timezone, startOfMinute(now));
+  return opening > now ? new Date(opening).toISOString() : null;
 }
 
 // Every incoming message asks, time zone arithmetic is slow, and the answer holds for a minute.
