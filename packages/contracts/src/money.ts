@@ -13,6 +13,7 @@ function toWesternDigits(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replaceAll('٬', ' ')
     .replace('٫', '.');
 }
 

@@ -38,7 +38,9 @@ const environment = z.object({
     .default(3000),
   ALLOWED_PRIVATE_HOSTS: list(z.string().regex(/^[^/]+$/, 'must list host names, not addresses')),
   TRUSTED_PROXIES: list(
-    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges'),
+    z
+      .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')
+      .refine((range) => !range.endsWith('/0'), 'must not trust every address'),
   ),
   REDIS_URL: address(/^rediss?:\/\//i, 'redis://host:6379').optional(),
 });

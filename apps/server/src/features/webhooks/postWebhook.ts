@@ -1,5 +1,5 @@
 import type { DeliveryReport, WebhookBody } from '@shopbell/contracts';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Webhook } from 'standardwebhooks';
 
 import { SECOND, shift } from '../../core/clock';
@@ -51,7 +51,7 @@ export async function postWebhook(
     await db
       .update(webhooks)
       .set({ lastDelivery: report })
-      .where(eq(webhooks.projectId, projectId));
+      .where(and(eq(webhooks.projectId, projectId), eq(webhooks.url, webhook.url)));
   }
   return { reply, report };
 }
