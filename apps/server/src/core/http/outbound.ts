@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import { isIP } from 'node:net';
@@ -26,11 +25,23 @@ function readRetryAfter(header = ''): number | undefined {
 
 async function readStart(response: http.IncomingMessage): Promise<string> {
   let body = '';
-  for await (const chunk of response.setEncoding('utf8')) {
-    body += chunk as string;
-    if (body.length > MAX_ANSWER_BYTES) break;
+  try {
+    for await (const chunk of response.setEncoding('utf8')) {
+      body += chunk as string;
+      if (body.length > MAX_ANSWER_BYTES) break;
+    }
+  } catch {
+    // The status is the answer, even when the body behind it breaks off.
   }
   return body;
+}
+
+function responseTo(request: http.ClientRequest): Promise<http.IncomingMessage> {
+  return new Promise((resolve, reject) => {
+    request.on('response', resolve).on('error', reject);
+    // After a 101, this is the only event that comes.
+    request.on('close', () => reject(new Error('closed without an answer')));
+  });
 }
 
 /**
@@ -61,17 +72,15 @@ export class Outbound {
     if (objection) return { status: 'unreachable', cause: objection };
 
     const url = new URL(address);
-    const request = (url.protocol === 'https:' ? https : http).request(url, {
-      method: 'POST',
-      headers: { 'user-agent': 'Shopbell', ...headers },
-      agent: this.isListed(url) ? undefined : this.publicOnly,
-    });
-    const giveUp = (): unknown => request.destroy(new Error('no answer within 15 s'));
-    const deadline = setTimeout(giveUp, TIMEOUT_MS);
+    let deadline: NodeJS.Timeout | undefined;
     try {
-      // An error after the headers also ends the response, which is where it is then reported.
-      request.on('error', () => {}).end(body);
-      const [response] = (await once(request, 'response')) as [http.IncomingMessage];
+      const request = (url.protocol === 'https:' ? https : http).request(url, {
+        method: 'POST',
+        headers: { 'user-agent': 'Shopbell', ...headers },
+        agent: this.isListed(url) ? undefined : this.publicOnly,
+      });
+      deadline = setTimeout(() => request.destroy(new Error('no answer within 15 s')), TIMEOUT_MS);
+      const response = await responseTo(request.end(body));
       return {
         status: response.statusCode ?? 0,
         retryAfterMs: readRetryAfter(response.headers['retry-after']),
