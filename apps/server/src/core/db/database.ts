@@ -1,17 +1,23 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-import { DatabaseAwayError, isDatabaseAway } from './failures';
+import { DatabaseAwayError, isDatabaseAway, isDeadlock } from './failures';
 
 export type Db = NodePgDatabase;
 
 export interface Database {
   db: Db;
   pool: pg.Pool;
+  /** `work` runs again if it loses a deadlock, so it must change nothing outside `tx`. */
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
 }
 
-const CONNECTION = { connectionTimeoutMillis: 5000, keepAlive: true };
+const CONNECTION = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+const DEADLOCK_RETRIES = 2;
 
 // A lost connection fails the query that uses it. Unheard, its event would end the process.
 const ignoreLostConnection = (): void => {};
@@ -34,6 +40,9 @@ export function openDatabase(connectionString: string, options: pg.PoolConfig = 
     ...CONNECTION,
     max: 12,
     query_timeout: 12_000,
+    // PostgreSQL gives up too, or a connection that died in silence would keep its locks for hours.
+    statement_timeout: 12_000,
+    idle_in_transaction_session_timeout: 12_000,
     idleTimeoutMillis: 300_000,
     ...options,
   });
@@ -43,16 +52,24 @@ export function openDatabase(connectionString: string, options: pg.PoolConfig = 
   // One Drizzle for each connection lets transactions reuse their prepared statements.
   const dbByClient = new WeakMap<pg.PoolClient, Db>();
 
-  async function transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+  async function transaction<Result>(
+    work: (tx: Db) => Promise<Result>,
+    retriesLeft = DEADLOCK_RETRIES,
+  ): Promise<Result> {
     const client = await pool.connect().catch(DatabaseAwayError.rethrow);
     const tx = dbByClient.get(client) ?? dbOn(client);
     dbByClient.set(client, tx);
     try {
-      const result = await tx.transaction(() => work(tx));
+      await tx.execute('begin');
+      const result = await work(tx);
+      await tx.execute('commit');
       client.release();
       return result;
     } catch (error) {
-      client.release(isDatabaseAway(error));
+      // Drizzle's own transaction would wait for a dead connection a second time, to roll back.
+      const isUsable = !isDatabaseAway(error) && (await tx.execute('rollback').catch(() => false));
+      client.release(!isUsable);
+      if (isDeadlock(error) && retriesLeft > 0) return transaction(work, retriesLeft - 1);
       throw error;
     }
   }

@@ -1,8 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-// Connection exceptions, exhausted resources and shutdowns.
-const OUTAGE_CODES = /^(08|53|57)/;
+import { rootCause } from '../log';
+
+// Connection exceptions, exhausted resources, shutdowns, and a primary that has become a standby.
+const OUTAGE_CODES = /^(08|53|57|25006)/;
+const DEADLOCK = '40P01';
 
 export class DatabaseAwayError extends Error {
   static rethrow(this: unknown, cause: unknown): never {
@@ -15,4 +18,8 @@ export function isDatabaseAway(error: unknown): boolean {
   const { cause } = error;
   if (!(cause instanceof pg.DatabaseError)) return true;
   return cause.severity === 'FATAL' || OUTAGE_CODES.test(cause.code ?? '');
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return rootCause(error).code === DEADLOCK;
 }
