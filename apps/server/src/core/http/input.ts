@@ -50,9 +50,12 @@ export function readQuery(http: HttpContext, { query }: Endpoint): unknown {
 
 async function limitBody(http: HttpContext, maxSize: number, refuse: () => never): Promise<void> {
   const length = http.req.header('content-length');
+  if (Number(length) > maxSize) refuse();
   // Hono's limiter builds a web stream, which is slow, so it is kept for bodies of unknown length.
-  if (length === undefined) await bodyLimit({ maxSize, onError: refuse })(http, async () => {});
-  else if (Number(length) > maxSize) refuse();
+  if (length !== undefined) return;
+  await bodyLimit({ maxSize, onError: refuse })(http, async () => {}).catch((error: unknown) => {
+    throw error instanceof Refusal ? error : new Refusal('bad_input', 'The body was cut off.');
+  });
 }
 
 function refuseLargeBody(): never {

@@ -9,8 +9,10 @@ import { rootCause } from '../log';
 import type { Services } from '../services';
 import { StartupError } from '../settings';
 import type { HttpApp } from './api';
+import { watchUpgrades } from './upgrades';
 
 const LONGEST_FAREWELL_MS = 20 * SECOND;
+const SOCKET_FAREWELL_MS = SECOND;
 
 export interface Listener {
   port: number;
@@ -26,6 +28,7 @@ export async function listen({ settings, realtime }: Services, app: HttpApp): Pr
     void answer(request, response);
   });
   realtime.attach(server);
+  const dropSockets = watchUpgrades(server, `${realtime.io.path()}/`);
 
   await once(server.listen(settings.port, settings.host), 'listening').catch((error: unknown) => {
     throw new StartupError(`HOST and PORT cannot be listened on: ${rootCause(error).message}`);
@@ -36,9 +39,11 @@ export async function listen({ settings, realtime }: Services, app: HttpApp): Pr
     async close() {
       const closingIdle = setInterval(() => server.closeIdleConnections(), 100);
       const deadline = setTimeout(() => server.closeAllConnections(), LONGEST_FAREWELL_MS);
+      // A phone that is out of reach never answers the goodbye.
+      const socketDeadline = setTimeout(dropSockets, SOCKET_FAREWELL_MS);
       await realtime.close();
       clearInterval(closingIdle);
-      clearTimeout(deadline);
+      [deadline, socketDeadline].forEach(clearTimeout);
     },
   };
 }
