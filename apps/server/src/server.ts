@@ -71,7 +71,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     }
     if (settings.redisUrl) {
       const { bridgeOverRedis } = await import('./core/realtime/redisBridge');
-      stops.push(await bridgeOverRedis(realtime, settings.redisUrl, log));
+      stops.push(await bridgeOverRedis(services, settings.redisUrl));
     }
     const listener = await listen(services, app);
     worker.start();
