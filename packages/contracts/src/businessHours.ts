@@ -21,11 +21,14 @@ function readTimeOfDay(typed: string): string | null {
   return Number(minutes) < 60 && time <= '24:00' ? time : null;
 }
 
-const timeOfDayField = z.string().transform((typed, context) => {
-  const time = readTimeOfDay(typed);
-  if (time === null) context.addIssue('Use a time such as 09:00.');
-  return time ?? z.NEVER;
-});
+const timeOfDayField = z
+  .string()
+  .transform((typed, context) => {
+    const time = readTimeOfDay(typed);
+    if (time === null) context.addIssue('Use a time such as 09:00.');
+    return time ?? z.NEVER;
+  })
+  .meta({ examples: ['09:00'] });
 
 /** An opening whose `close` is not after its `open` runs into the next day. */
 const opening = z.object({ open: timeOfDayField, close: timeOfDayField });

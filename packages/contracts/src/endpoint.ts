@@ -16,8 +16,10 @@ export interface Endpoint {
   body?: z.ZodType;
   /** Absent when the answer is 204. */
   response?: z.ZodType;
-  /** Answers 201, or 200 for a repeat. */
+  /** Answers 201. */
   creates?: true;
+  /** A repeat of a creating call answers 200 with the record already stored. */
+  repeatable?: true;
   /** Takes a multipart `file` instead of JSON. */
   takesFile?: true;
   /** Exempt from the rule that an archived project is read-only. */

@@ -3,7 +3,12 @@ import * as z from 'zod';
 import { limits } from './limits';
 import { cleanText, fitsLength, isBlank, toOneLine } from './text';
 
-export const id = z.string().trim().toLowerCase().pipe(z.guid('This is not a valid id.'));
+export const id = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.guid('This is not a valid id.'))
+  .meta({ format: 'uuid' });
 
 export const instant = z.iso.datetime({
   offset: true,
@@ -14,16 +19,20 @@ export const instant = z.iso.datetime({
 export const instantField = z
   .string()
   .trim()
+  // Python and SQL write a space for the T, and Meta writes its offsets as +0000.
+  .overwrite((time) => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .pipe(instant)
   .transform((value) => new Date(value).toISOString())
-  .refine((value) => value >= '1970', 'Use a time between the years 1970 and 9999.');
+  .refine((value) => value >= '1970', 'Use a time between the years 1970 and 9999.')
+  .meta({ format: 'date-time' });
 
 export function optionalTextField(max: number): z.ZodString {
   return z
     .string()
     .overwrite(cleanText)
     .trim()
-    .refine((text) => fitsLength(text, max), `Use at most ${max} characters.`);
+    .refine((text) => fitsLength(text, max), `Use at most ${max} characters.`)
+    .meta({ maxLength: max });
 }
 
 export function textField(max: number, whenBlank: string): z.ZodString {
@@ -43,7 +52,8 @@ export function choiceField<const Options extends readonly [string, ...string[]]
     .string()
     .trim()
     .toLowerCase()
-    .pipe(choice as z.ZodType<Options[number], string>);
+    .pipe(choice as z.ZodType<Options[number], string>)
+    .meta({ enum: [...options] });
 }
 
 export const emailField = z
@@ -51,7 +61,8 @@ export const emailField = z
   .trim()
   .toLowerCase()
   .max(254, 'This address is too long.')
-  .pipe(z.email('Enter an email address, such as sam@example.com.'));
+  .pipe(z.email('Enter an email address, such as sam@example.com.'))
+  .meta({ format: 'email' });
 
 export const externalIdField = textField(limits.externalId, 'Give an id.');
 

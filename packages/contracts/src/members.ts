@@ -35,6 +35,7 @@ export const memberEndpoints = {
     body: z.object({ email: emailField, role: choiceField(roles) }),
     response: member,
     creates: true,
+    repeatable: true,
   },
   setRole: {
     method: 'PATCH',

@@ -52,6 +52,7 @@ export const messageEndpoints = {
     body: z.object({ clientId: externalIdField, text: replyTextField, version: seenVersionField }),
     response: message,
     creates: true,
+    repeatable: true,
   },
   retry: {
     method: 'POST',

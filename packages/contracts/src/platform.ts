@@ -45,7 +45,8 @@ const incomingTextField = z
   .string()
   // A message made only of NULs still tells the operator that the customer wrote.
   .overwrite((text) => (text.includes('\0') && isBlank(cleanText(text)) ? '\uFFFD' : text))
-  .pipe(optionalTextField(limits.incomingText));
+  .pipe(optionalTextField(limits.incomingText))
+  .meta({ maxLength: limits.incomingText });
 
 const incomingMessage = z
   .object({
@@ -101,6 +102,7 @@ export const platformEndpoints = {
     body: incomingMessage,
     response: turn.extend({ messageId: id }),
     creates: true,
+    repeatable: true,
   },
   requestHandoff: {
     method: 'POST',
@@ -135,6 +137,7 @@ export const platformEndpoints = {
     body: incomingOrder,
     response: orderDetail,
     creates: true,
+    repeatable: true,
   },
   getProject: {
     method: 'GET',
@@ -164,6 +167,7 @@ export const platformEndpoints = {
     body: z.object({ name: nameField(), trigger: textField(limits.note, 'Describe the trigger.') }),
     response: journey,
     creates: true,
+    repeatable: true,
   },
   setChannelStatus: {
     method: 'PATCH',

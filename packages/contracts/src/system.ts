@@ -15,7 +15,7 @@ export const systemEndpoints = {
     path: '/openapi.json',
     summary: 'This document',
     access: 'public',
-    response: z.object({ openapi: z.string() }),
+    response: z.looseObject({ openapi: z.string() }),
   },
   choices: {
     method: 'GET',

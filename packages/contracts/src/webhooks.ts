@@ -1,25 +1,29 @@
-import type { ChannelKind } from './channels';
-import type { ConversationStatus } from './conversationRules';
-import type { Journey } from './journeys';
-import type { OrderDetail } from './orders';
+import * as z from 'zod';
 
-interface CustomerAddress {
-  conversationId: string;
-  channelId: string;
-  customerHandle: string;
-}
+import { channelKinds } from './channels';
+import { conversationStatuses } from './conversationRules';
+import { id, instant } from './fields';
+import { journey } from './journeys';
+import { orderDetail } from './orders';
 
-export interface WebhookData {
-  'reply.created': CustomerAddress & { messageId: string; channelKind: ChannelKind; text: string };
-  'conversation.status_changed': CustomerAddress & {
-    status: ConversationStatus;
-    version: number;
-    opensAt?: string;
-  };
-  'order.status_changed': OrderDetail;
-  'journey.toggled': Journey;
-  'webhook.test': { projectId: string };
-}
+const customerAddress = z.object({ conversationId: id, channelId: id, customerHandle: z.string() });
+
+export const webhookData = {
+  'reply.created': customerAddress.extend({
+    messageId: id,
+    channelKind: z.enum(channelKinds),
+    text: z.string(),
+  }),
+  'conversation.status_changed': customerAddress.extend({
+    status: z.enum(conversationStatuses),
+    version: z.int(),
+    opensAt: instant.optional(),
+  }),
+  'order.status_changed': orderDetail,
+  'journey.toggled': journey,
+  'webhook.test': z.object({ projectId: id }),
+};
+export type WebhookData = z.infer<z.ZodObject<typeof webhookData>>;
 
 export type WebhookEvent = {
   [Type in keyof WebhookData]: { type: Type; data: WebhookData[Type] };

@@ -1,5 +1,12 @@
 import { OpenAPIHono, z, type RouteConfig } from '@hono/zod-openapi';
-import { endpoints, errorBody, type Access, type Endpoint } from '@shopbell/contracts';
+import {
+  endpoints,
+  errorBody,
+  instant,
+  webhookData,
+  type Access,
+  type Endpoint,
+} from '@shopbell/contracts';
 
 import { version } from '../../../package.json';
 import { paramField } from './input';
@@ -18,18 +25,21 @@ const binary = z.string().meta({ format: 'binary' });
 const asJson = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
 function describeBody({ body, takesFile }: Endpoint): NonNullable<RouteConfig['request']>['body'] {
-  if (!takesFile) return body && { content: asJson(body) };
-  return { content: { 'multipart/form-data': { schema: z.object({ file: binary }) } } };
+  if (!takesFile) return body && { required: !body.safeParse({}).success, content: asJson(body) };
+  return {
+    required: true,
+    content: { 'multipart/form-data': { schema: z.object({ file: binary }) } },
+  };
 }
 
-function describeSuccess({ response, creates }: Endpoint): RouteConfig['responses'] {
+function describeSuccess({ response, creates, repeatable }: Endpoint): RouteConfig['responses'] {
   if (!response) return { 204: { description: 'Done' } };
   const isPhoto = response instanceof z.ZodFile;
   const content = isPhoto ? { 'image/jpeg': { schema: binary } } : asJson(response);
   if (!creates) return { 200: { description: 'Done', content } };
   return {
     201: { description: 'Created', content },
-    200: { description: 'A repeat: the record already stored', content },
+    ...(repeatable && { 200: { description: 'A repeat: the record already stored', content } }),
   };
 }
 
@@ -56,6 +66,25 @@ function describe(tag: string, name: string, endpoint: Endpoint): RouteConfig {
   };
 }
 
+function describeWebhook(type: string, data: z.ZodType): RouteConfig {
+  const headers = ['id', 'timestamp', 'signature'].map((name) => [`webhook-${name}`, z.string()]);
+  const body = z.object({ type: z.literal(type), timestamp: instant, data });
+  return {
+    method: 'post',
+    path: type,
+    description: 'Signed as Standard Webhooks describes. Drop repeats by their `webhook-id`.',
+    request: {
+      headers: z.object(Object.fromEntries(headers)),
+      body: { required: true, content: asJson(body) },
+    },
+    responses: {
+      '2XX': { description: "Delivered. For a reply, it may carry the channel's `{ externalId }`" },
+      422: { description: 'Refused for good, with `{ reason }`' },
+      default: { description: 'Tried again later, as it is after 15 s of silence' },
+    },
+  };
+}
+
 function buildDocument(): { openapi: string } {
   const app = new OpenAPIHono();
   const registry = app.openAPIRegistry;
@@ -70,6 +99,9 @@ function buildDocument(): { openapi: string } {
     for (const [name, endpoint] of Object.entries<Endpoint>(group)) {
       registry.registerPath(describe(tag, name, endpoint));
     }
+  }
+  for (const [type, data] of Object.entries(webhookData)) {
+    registry.registerWebhook(describeWebhook(type, data));
   }
   return app.getOpenAPI31Document({ openapi: '3.1.0', info: { title: 'Shopbell', version } });
 }
