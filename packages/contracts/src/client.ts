@@ -23,7 +23,8 @@ export type Api = {
 
 type AnyRequest = { query?: object; body?: unknown } & Record<string, unknown>;
 
-function toCall(endpoint: Endpoint, { query = {}, body, ...params }: AnyRequest = {}): Call {
+export function toCall(endpoint: Endpoint, request: object = {}): Call {
+  const { query = {}, body, ...params } = request as AnyRequest;
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) =>
     encodeURIComponent(String(params[name])),
   );

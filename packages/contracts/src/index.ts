@@ -1,5 +1,6 @@
 export * from './activity';
 export * from './alerts';
+export * from './appPaths';
 export * from './attachments';
 export * from './auth';
 export * from './businessHours';

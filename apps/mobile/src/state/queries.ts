@@ -1,0 +1,142 @@
+import {
+  endpoints,
+  toCall,
+  type Endpoint,
+  type Page,
+  type RequestOf,
+  type ResponseOf,
+  type User,
+} from '@shopbell/contracts';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback, useContext, useEffect, useMemo } from 'react';
+
+import { send } from '../api/httpClient';
+import type { Account } from './account';
+import { ProjectIdContext, useAccount } from './contexts';
+import { keyOf, type QueryKey } from './queryKeys';
+
+type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer Item> ? Item : never;
+
+export interface List<Item> {
+  items: Item[];
+  query: UseInfiniteQueryResult<unknown>;
+  loadMore(): void;
+}
+
+interface RecordOptions<Record> {
+  queryKey: QueryKey;
+  queryFn(): Promise<Record>;
+}
+
+export function recordOptions<E extends Endpoint>(
+  { credentials }: Pick<Account, 'credentials'>,
+  projectId: string | null,
+  endpoint: E,
+  request: RequestOf<E>,
+): RecordOptions<ResponseOf<E>> {
+  return {
+    queryKey: keyOf(projectId, endpoint, request),
+    queryFn: () => send(credentials, toCall(endpoint, request)) as Promise<ResponseOf<E>>,
+  };
+}
+
+function listOptions<Item>(
+  { credentials }: Account,
+  projectId: string | null,
+  endpoint: Endpoint,
+  request: { query?: object },
+) {
+  return {
+    queryKey: keyOf(projectId, endpoint, request),
+    queryFn({ pageParam: cursor }: { pageParam: string }) {
+      const call = toCall(endpoint, { ...request, query: { ...request.query, cursor } });
+      return send(credentials, call) as Promise<Page<Item>>;
+    },
+    initialPageParam: '',
+    getNextPageParam: (page: Page<Item>) => page.nextCursor,
+    // Live updates shift rows along, and comparing them by position would only copy them all.
+    structuralSharing: false,
+  };
+}
+
+export function useRecord<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  options?: Pick<UseQueryOptions, 'enabled' | 'staleTime' | 'refetchInterval' | 'refetchOnMount'>,
+): UseQueryResult<ResponseOf<E>> {
+  const base = recordOptions(useAccount(), useContext(ProjectIdContext), endpoint, request);
+  return useQuery({ ...base, ...(options as object) });
+}
+
+/** A paged list. While a search is being answered, the rows before it stay on screen. */
+export function useList<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  refetchInterval?: number,
+): List<ItemOf<E>> {
+  type Data = InfiniteData<Page<ItemOf<E>>, string>;
+  const asked = request as { query?: { q?: string } };
+  const query = useInfiniteQuery({
+    ...listOptions<ItemOf<E>>(useAccount(), useContext(ProjectIdContext), endpoint, asked),
+    refetchInterval,
+    ...(asked.query?.q && {
+      gcTime: 0,
+      meta: { isFleeting: true },
+      networkMode: 'always',
+      placeholderData: (before: Data | undefined) => before,
+    }),
+  });
+  const { data } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const { hasNextPage, fetchNextPage } = query;
+
+  const pageCount = data?.pages.length;
+  const loadMore = useCallback(() => {
+    if (!hasNextPage) return;
+    const next = (): ReturnType<typeof fetchNextPage> => fetchNextPage({ cancelRefetch: false });
+    // Asked during a refetch, the first call only waits for that to end.
+    void next().then((after) => {
+      if (after.isSuccess && after.data.pages.length === pageCount) void next();
+    });
+  }, [fetchNextPage, hasNextPage, pageCount]);
+
+  // Live updates can take every loaded row away, which leaves nothing to scroll for more.
+  const isDrained = items.length === 0;
+  useEffect(() => {
+    if (isDrained) loadMore();
+  }, [isDrained, loadMore]);
+  return { items, query, loadMore };
+}
+
+/** For a short list that is shown whole, such as the choices of a filter. */
+export function useWholeList<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+): List<ItemOf<E>> {
+  const list = useList(endpoint, request);
+  const { loadMore } = list;
+  useEffect(() => loadMore(), [loadMore]);
+  return list;
+}
+
+export function prefetchList<E extends Endpoint>(
+  account: Account,
+  endpoint: E,
+  request: RequestOf<E> & { id?: string },
+): Promise<void> {
+  const options = listOptions(account, request.id ?? null, endpoint, request as object);
+  return account.queryClient.prefetchInfiniteQuery({ ...options, staleTime: 60_000 });
+}
+
+export function useUser(): User {
+  const account = useAccount();
+  const options = recordOptions(account, null, endpoints.auth.me, {});
+  return useQuery({ ...options, staleTime: Infinity, initialData: account.userAtSignIn }).data;
+}
