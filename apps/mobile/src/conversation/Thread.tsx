@@ -1,0 +1,137 @@
+import {
+  endpoints,
+  type ActivityEntry,
+  type Conversation,
+  type Message,
+} from '@shopbell/contracts';
+import { IconButton, ScrollBody, space, Text } from '@shopbell/design';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+
+import { describeInThread } from '../activity/sentences';
+import { Pending } from '../common/Pending';
+import { dayName, timeOfDay } from '../common/time';
+import { useReplies, useUnsentReplies } from '../replies/replies';
+import { useUser, useWholeList, type List } from '../state/queries';
+import { MessageBubble } from './MessageBubble';
+import { threadItems, type ThreadItem } from './threadItems';
+import { UnsentBubble } from './UnsentBubble';
+import { useSeen } from './useSeen';
+
+interface ThreadProps {
+  conversation: Conversation;
+  messages: List<Message>;
+}
+
+const ANCHOR = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+};
+const NEAR_END = 80;
+
+const keyOf = ({ key }: ThreadItem): string => key;
+const kindOf = ({ kind }: ThreadItem): string => kind;
+
+function Note({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="caption" tone="muted" centered style={styles.note}>
+      {children}
+    </Text>
+  );
+}
+
+function EventNote({ entry }: { entry: ActivityEntry }): ReactElement {
+  return <Note>{`${describeInThread(entry, useUser().id)} · ${timeOfDay(entry.at)}`}</Note>;
+}
+
+function useThreadItems(id: string, { items: messages, query }: List<Message>): ThreadItem[] {
+  const events = useWholeList(endpoints.activity.ofConversation, {
+    id,
+    query: { limit: 100 },
+  }).items;
+  const { queue } = useReplies();
+  const replies = useUnsentReplies();
+  const hasOlderMessages = query.hasNextPage;
+
+  useEffect(() => messages.forEach(({ clientId }) => queue.drop(clientId)), [messages, queue]);
+  return useMemo(() => {
+    const unsent = replies.filter(({ conversationId }) => conversationId === id);
+    return threadItems({ messages, events, unsent, hasOlderMessages });
+  }, [events, hasOlderMessages, id, messages, replies]);
+}
+
+export function Thread({ conversation, messages }: ThreadProps): ReactElement {
+  const { id, assigneeId, handoffMatch } = conversation;
+  const items = useThreadItems(id, messages);
+  const list = useRef<FlashListRef<ThreadItem>>(null);
+  const [isAtEnd, setAtEnd] = useState(true);
+  useSeen(conversation, messages.items, isAtEnd);
+
+  const showEnd = useCallback(() => void list.current?.scrollToEnd({ animated: false }), []);
+  const last = items[items.length - 1];
+  const justWritten = last?.kind === 'unsent' && last.key;
+  useEffect(() => {
+    if (justWritten) showEnd();
+  }, [justWritten, showEnd]);
+
+  const renderItem = useCallback(
+    ({ item: { kind, record } }: { item: ThreadItem }) => {
+      if (kind === 'day') return <Note>{dayName(record)}</Note>;
+      if (kind === 'event') return <EventNote entry={record} />;
+      if (kind === 'unsent') return <UnsentBubble reply={record} />;
+      return <MessageBubble message={record} holderId={assigneeId} highlight={handoffMatch} />;
+    },
+    [assigneeId, handoffMatch],
+  );
+
+  function trackEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    setAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END);
+  }
+
+  if (!messages.query.data && !justWritten) {
+    return (
+      <ScrollBody>
+        <Pending read={messages.query} rows={3} />
+      </ScrollBody>
+    );
+  }
+  return (
+    // The keyboard or a growing reply box must not push the newest message out of view.
+    <View style={styles.thread} onLayout={() => isAtEnd && showEnd()}>
+      <FlashList
+        ref={list}
+        role="log"
+        aria-label="Messages"
+        tabIndex={0}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={ANCHOR}
+        onStartReached={messages.loadMore}
+        onScroll={({ nativeEvent }) => trackEnd(nativeEvent)}
+      />
+      {!isAtEnd && (
+        <View style={styles.toEnd}>
+          <IconButton
+            icon="chevron-down"
+            kind="primary"
+            label="Newest messages"
+            onPress={showEnd}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: { flex: 1 },
+  content: { paddingHorizontal: space.lg },
+  note: { paddingVertical: space.sm },
+  toEnd: { bottom: space.sm, position: 'absolute', right: space.lg },
+});
