@@ -21,7 +21,7 @@ export { AppFrame, Footer, Screen, ScrollBody } from './Screen';
 export { Skeleton } from './Skeleton';
 export { Strip } from './Strip';
 export { Text } from './Text';
-export { themedStyles, useColors } from './theme';
+export { ColorsContext, themedStyles, useColors } from './theme';
 export { ToastProvider, useToast } from './ToastProvider';
 export { MIN_TARGET, radius, space, tint, type Tone } from './tokens';
 export { TopBar } from './TopBar';
