@@ -18,7 +18,7 @@ export function Touchable({ style, onPress, disabled, ...rest }: TouchableProps)
       role="button"
       disabled={disabled}
       onPress={() => void onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...rest}
     />
   );

@@ -41,8 +41,7 @@ export function shortestTime(time: Time): string {
 
 export function roughDuration(ms: number): string {
   const minutes = Math.floor(ms / MINUTE_MS);
-  if (minutes < 1) return '<1 min';
-  if (minutes < 60) return `${minutes} min`;
+  if (minutes < 60) return `${minutes < 1 ? '<1' : minutes}\u00A0min`;
   return minutes < 48 * 60 ? `${Math.floor(minutes / 60)} h` : `${Math.floor(minutes / 1440)} days`;
 }
 

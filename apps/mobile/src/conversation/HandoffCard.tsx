@@ -34,7 +34,7 @@ export function HandoffCard({ conversation, moveButton }: HandoffCardProps): Rea
       <Line>
         <Icon name="smartphone" tone="muted" size={14} />
         <Text variant="caption" tone="muted" fills>
-          {ringing ? describeRinging(ringing, now) : 'Ringing…'}
+          {ringing ? describeRinging(ringing, now) : 'Not yet known where it has rung'}
         </Text>
       </Line>
       <Button {...moveButton('take')} icon={undefined} kind="waiting" />

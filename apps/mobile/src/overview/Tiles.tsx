@@ -25,11 +25,11 @@ function Tile({ label, icon, figure, note, isWaiting, onPress }: TileProps): Rea
       style={styles.tile}
     >
       <Column gap="xs" fills style={styles.content}>
-        <Line gap="xs">
+        <Line gap="none" style={styles.heading}>
           <Text variant="label" tone={tone} fills>
             {label}
           </Text>
-          <Icon name={icon} tone={tone} size={18} />
+          <Icon name={icon} tone={tone} size={17} />
         </Line>
         <Text variant={figure < 100_000 ? 'figure' : 'title'} tone={isWaiting ? 'waiting' : 'text'}>
           {figure}
@@ -95,5 +95,7 @@ export function Tiles({
 const styles = StyleSheet.create({
   pair: { alignItems: 'stretch' },
   tile: { borderRadius: radius.panel, flex: 1 },
+  // The icon reaches into the padding, so that the longest label fits on the narrowest phone.
+  heading: { marginRight: -space.sm, paddingRight: 1 },
   content: { alignSelf: 'stretch', padding: space.xs / 2 },
 });

@@ -19,7 +19,8 @@ function plain(text: string): string {
   return text
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[^a-z]/g, '');
+    .replace(/[^a-z ]/g, (other) => ('/_-'.includes(other) ? ' ' : ''))
+    .trim();
 }
 
 export function TimezoneField({ form }: { form: ServerForm<Details, Details> }): ReactElement {

@@ -18,6 +18,7 @@ export const weekdayNames: Record<Weekday, string> = {
 };
 
 const USUAL_DAY = '09:00–17:00';
+const ONE_DIGIT_HOUR = /^[1-9](\D\d\d)?$/;
 
 export function dayText(openings: Opening[] = []): string {
   return openings.map(({ open, close }) => `${open}–${close}`).join(', ');
@@ -27,8 +28,8 @@ export function dayText(openings: Opening[] = []): string {
 export function readDayText(typed: string): Opening[] | string {
   if (/^\s*(closed)?\s*$/i.test(typed)) return [];
   const ranges = typed
-    // A comma between digits is a decimal comma, as in 9,30, unless a whole range follows a whole range.
-    .split(/;|,\s|(?<=[-–—][^,]*[:.h]\d\d),/)
+    // In 9,30 the comma is part of the time. After a space or whole minutes it parts two ranges.
+    .split(/;|,\s|(?<=[:.h]\d\d),/)
     .filter((range) => range.trim() !== '')
     .map((range) => range.split(/[-–—]|to/i).map((time) => time.trim()));
   const mon = ranges.map(([open, close, ...extra]) => extra.length === 0 && { open, close });
@@ -36,11 +37,10 @@ export function readDayText(typed: string): Opening[] | string {
   if (!openings)
     return `Use times such as ${USUAL_DAY}, with a comma and a space between up to four of them.`;
 
-  const unclear = openings.findIndex(
-    ({ open, close }, index) => close <= open && /^[1-9](\D\d\d)?$/.test(ranges[index]?.[1] ?? ''),
-  );
-  if (unclear < 0) return openings;
-  return `Does it close at ${ranges[unclear]?.[1]} in the day or the night? Use the 24-hour clock, such as 17:00 or 05:00.`;
+  // Whoever types 9-5 or 2-6 hardly means the small hours, but it is not for us to guess.
+  const unclear = ranges.map(([, close = '']) => close).find((close) => ONE_DIGIT_HOUR.test(close));
+  if (unclear === undefined) return openings;
+  return `Does it close at ${unclear} in the day or the night? Use the 24-hour clock, such as 17:00 or 05:00.`;
 }
 
 export const hoursForm = z

@@ -33,7 +33,7 @@ export function SwitchRow({
       style={styles.row}
     >
       <RowText title={label} detail={detail} />
-      <View style={[styles.track, value && styles.on]}>
+      <View style={[styles.track, value && styles.on, disabled && styles.dimmed]}>
         <View style={styles.thumb} />
       </View>
     </Touchable>
@@ -41,7 +41,15 @@ export function SwitchRow({
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { alignItems: 'center', flexDirection: 'row', gap: space.md, minHeight: MIN_TARGET },
+  // The words stay readable while the switch is disabled.
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: space.md,
+    minHeight: MIN_TARGET,
+    opacity: 1,
+  },
+  dimmed: { opacity: 0.45 },
   track: { backgroundColor: colors.muted, borderRadius: radius.full, padding: 3, width: 46 },
   on: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { backgroundColor: colors.onAccent, borderRadius: radius.full, height: 22, width: 22 },
