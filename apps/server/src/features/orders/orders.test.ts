@@ -88,6 +88,19 @@ describe('placing', () => {
     expect((await orderOf(shop, [loaf])).number).toBe('1');
   });
 
+  test('orders and messages in one chat at once do not deadlock', async () => {
+    const { shop, loaf } = await newOrder();
+    const write = () => shop.customerSays('Tom', 'One more');
+    const { conversationId } = await write();
+    const calls = [...Array(8).fill(write), () => orderOf(shop, [loaf], { conversationId })];
+    await Promise.all(
+      calls.map(async (call) => {
+        for (let turn = 0; turn < 50; turn++) await call();
+      }),
+    );
+    expect((await shop.counts()).openOrders).toBe(51);
+  });
+
   test('a linked order and its conversation lead to each other', async () => {
     const { shop, loaf, api } = await newOrder();
     const { conversationId } = await shop.customerSays('Tom', 'One loaf');

@@ -32,7 +32,9 @@ async function channelOfChat(tx: Db, projectId: string, conversationId: string):
   const [chat] = await tx
     .select({ channelId: conversations.channelId })
     .from(conversations)
-    .where(and(eq(conversations.id, conversationId), eq(conversations.projectId, projectId)));
+    .where(and(eq(conversations.id, conversationId), eq(conversations.projectId, projectId)))
+    // The foreign key alone would take a shared lock, under which queued messages can deadlock.
+    .for('no key update');
   if (!chat)
     throw badField('conversationId', `This project has no conversation ${conversationId}.`);
   return chat.channelId;
