@@ -98,6 +98,7 @@ test(
   'junk in any one part of a good call to any route is taken or refused',
   { timeout: 600_000 },
   async () => {
+    let { seed } = fc.readConfigureGlobal();
     for (const [route, { parameters = [] }] of Object.entries(await documentedRoutes(world))) {
       const shop = await stockShop(world);
       let sample = await shop.sampleCall(route);
@@ -112,19 +113,23 @@ test(
       }
       const tryJunk = (attempt) =>
         fc.assert(fc.asyncProperty(junk, attempt), {
+          // A seed for each field, or all would get the same few values.
+          seed: ++seed,
           numRuns: RUNS_PER_FIELD,
           examples: [['a\0'], ['\ud83c']],
         });
 
       for (const { name, in: place } of parameters) {
         await tryJunk((value) => {
-          const spoiled = { [name]: asText(value) };
+          // Node itself turns away an address over 16 KB.
+          const spoiled = { [name]: asText(value).slice(0, 1000) };
           return expectAnswer(
             place === 'query' ? { query: spoiled } : { params: { ...sample.params, ...spoiled } },
           );
         });
       }
-      for (const place of sample.body ? placesIn(sample.body) : []) {
+      if (!sample.body || sample.body instanceof FormData) continue;
+      for (const place of placesIn(sample.body)) {
         await tryJunk((value) => expectAnswer({ body: replaceAt(sample.body, place, value) }));
       }
     }

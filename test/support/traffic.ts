@@ -18,9 +18,7 @@ async function insist<Answer>(call: () => Promise<Answer>) {
 }
 
 /** What a platform acts on, since it drops repeats by their webhook id. */
-export const withoutRepeats = (webhooks) => [
-  ...new Map(webhooks.map((hook) => [hook.id, hook])).values(),
-];
+const withoutRepeats = (webhooks) => [...new Map(webhooks.map((hook) => [hook.id, hook])).values()];
 
 /** Customers write and ask for a human, and an operator replies, until told to stop. */
 export async function startTraffic(world: ProductionServer) {
