@@ -28,7 +28,12 @@ export default defineConfig(({ command }) => ({
   base: '/app/',
   define: { global: 'globalThis', __DEV__: String(command === 'serve') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  optimizeDeps: {
+    // The dev server reloads the page for any library that its first scan missed.
+    entries: ['index.html', 'worker/sw.ts'],
+    include: ['workbox-window'],
+    rolldownOptions: { resolve: { extensions } },
+  },
   build: { outDir, emptyOutDir: true, chunkSizeWarningLimit: 1500 },
   plugins: [
     react(),
