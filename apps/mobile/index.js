@@ -9,4 +9,7 @@ import { startRuntime } from './src/runtime';
 
 const runtime = startRuntime(phoneCapabilities());
 
-AppRegistry.registerComponent('Shopbell', () => () => createElement(App, { runtime }));
+AppRegistry.registerComponent('Shopbell', () => {
+  runtime.links.readLaunchLink();
+  return () => createElement(App, { runtime });
+});

@@ -4,11 +4,10 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
   type LinkingOptions,
-  type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useColors } from '@shopbell/design';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { PushBanner } from '../notifications/PushBanner';
 import { NewProjectScreen } from '../screens/NewProjectScreen';
@@ -41,6 +40,8 @@ export function Navigation({ links }: { links: IncomingLinks }): ReactElement {
       prefixes: [LINK_PREFIX],
       config: { path: basePath, screens: screenPaths },
       getStateFromPath: stateOfPath,
+      // With no action a link replaces what is open, as a tap does, instead of stacking projects.
+      getActionFromState: () => undefined,
       getInitialURL: links.takeHeld,
       subscribe: links.follow,
     }),
@@ -48,15 +49,15 @@ export function Navigation({ links }: { links: IncomingLinks }): ReactElement {
   );
 
   // When a session runs out, signing in again comes back to the same place.
-  const lastState = useRef<NavigationState>(undefined);
-  useEffect(
-    () => () => {
-      const path =
-        lastState.current && getPathFromState(lastState.current, { screens: screenPaths });
-      if (path) links.hold(LINK_PREFIX + path.slice(1));
-    },
-    [links],
-  );
+  useEffect(() => {
+    let last: Parameters<typeof getPathFromState>[0] | undefined;
+    // Unlike onStateChange, this tells of the first state, and of screens that are still to load.
+    const stop = container.addListener('state', ({ data }) => (last = data.state));
+    return () => {
+      stop();
+      if (last) links.hold(LINK_PREFIX + getPathFromState(last, { screens: screenPaths }).slice(1));
+    };
+  }, [container, links]);
 
   return (
     <NavigationContainer
@@ -65,7 +66,6 @@ export function Navigation({ links }: { links: IncomingLinks }): ReactElement {
       linking={linking}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
-      onStateChange={(state) => (lastState.current = state)}
     >
       <Stack.Navigator
         {...navigatorDefaults}
