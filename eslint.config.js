@@ -40,7 +40,12 @@ const forbiddenImports = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', 'test-results', 'playwright-report', 'apps/mobile/{android,ios}']),
+  globalIgnores([
+    '**/dist',
+    'test-results',
+    'playwright-report',
+    'apps/mobile/{android,build,ios,vendor}',
+  ]),
   js.configs.recommended,
   tseslint.configs.strict,
   {
@@ -72,7 +77,8 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
-    files: ['apps/mobile/*.config.js'],
+    files: ['apps/mobile/*.config.js', 'test/phone/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
 );
