@@ -132,3 +132,19 @@ test('the main screens at 320 wide: failing, working and offline', async ({ shop
   await tour(phone, 'narrow-offline', shop.id, paths);
   await expect(phone.text(/Last updated \d\d:\d\d/)).toBeVisible();
 });
+
+test('the main screens at 200% text size', async ({ shop, open }) => {
+  const { tom, priya, order, loaf } = await fillBakery(shop, await shop.hire('Sam'));
+  const phone = await open(shop.admin, 'projects');
+  const devTools = await phone.context().newCDPSession(phone);
+  await devTools.send('Page.enable');
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await tour(phone, 'large', shop.id, {
+    ...lists,
+    handoff: `conversations/${tom.id}`,
+    held: `conversations/${priya.id}`,
+    item: `catalog/${loaf.id}`,
+    order: `orders/${order.id}`,
+  });
+  await expect(phone.text('Sourdough loaf')).toHaveCSS('font-size', '30px');
+});

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { themedStyles, useColors } from './theme';
 import { radius, space, tint, type Tone } from './tokens';
+import { withText } from './typography';
 
 export function Badge({ label, tone = 'soft' }: { label: string; tone?: Tone }): ReactElement {
   const styles = useStyles();
@@ -35,7 +36,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
 const useStyles = themedStyles((colors) => ({
   badge: {
     borderRadius: radius.full,
-    maxWidth: 140,
+    maxWidth: withText(124),
     paddingHorizontal: space.sm,
     paddingVertical: 3,
   },

@@ -26,11 +26,10 @@ export function Callout({
   message,
   children,
 }: CalloutProps): ReactElement {
-  const color = useColors()[tone];
+  const { [tone]: color, waitingWash } = useColors();
+  const backgroundColor = tone === 'waiting' ? waitingWash : tint(color, 0.08);
   return (
-    <Column
-      style={[styles.card, { backgroundColor: tint(color, 0.08), borderColor: tint(color, 0.6) }]}
-    >
+    <Column style={[styles.card, { backgroundColor, borderColor: tint(color, 0.6) }]}>
       <Line>
         <Icon name={icon} tone={tone} />
         <Text role="heading" aria-level={2} variant="strong" tone={tone} fills>

@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { themedStyles } from './theme';
 import { radius, space, tint } from './tokens';
 import { Touchable } from './Touchable';
+import { withText } from './typography';
 
 interface RowProps {
   /** Amber, because someone is waiting. */
@@ -41,10 +42,10 @@ export function Row({
   );
 }
 
-export function RowText({ title, detail }: { title: string; detail?: string }): ReactElement {
-  const { start } = useStyles();
+export function RowText({ title, detail }: { title: string; detail?: ReactNode }): ReactElement {
+  const { start, roomy } = useStyles();
   return (
-    <Column gap="none" fills>
+    <Column gap="none" fills style={roomy}>
       <Text variant="strong" style={start}>
         {title}
       </Text>
@@ -65,14 +66,17 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     flexDirection: 'row',
   },
-  waiting: { backgroundColor: tint(colors.waiting, 0.08), borderColor: tint(colors.waiting, 0.6) },
+  waiting: { backgroundColor: colors.waitingWash, borderColor: tint(colors.waiting, 0.6) },
   content: {
     alignItems: 'center',
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.md,
     padding: space.md,
   },
   action: { justifyContent: 'center', paddingRight: space.sm },
+  // With large text, what follows moves down a line rather than squeezing the words.
+  roomy: { minWidth: withText(88) },
   start: { textAlign: 'left' },
 }));

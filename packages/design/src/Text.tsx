@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { themedStyles } from './theme';
 import type { Tone } from './tokens';
-import { typography } from './typography';
+import { fixedTypography, typography, withText } from './typography';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -19,7 +19,7 @@ export function Text(props: TextProps): ReactElement {
   return (
     <NativeText
       style={[
-        typography[variant],
+        (rest.maxFontSizeMultiplier ? fixedTypography : typography)[variant],
         styles[tone],
         centered && styles.centered,
         fills && styles.fills,
@@ -40,5 +40,5 @@ const useStyles = themedStyles((colors) => ({
   success: { color: colors.success },
   danger: { color: colors.danger },
   centered: { textAlign: 'center' },
-  fills: { flex: 1, textAlign: 'left' },
+  fills: { flex: 1, minWidth: withText(72), textAlign: 'left' },
 }));

@@ -26,3 +26,4 @@ export { ToastProvider, useToast } from './ToastProvider';
 export { MIN_TARGET, radius, space, tint, type Tone } from './tokens';
 export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
+export { withText } from './typography';

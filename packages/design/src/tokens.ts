@@ -10,6 +10,7 @@ export const darkColors = {
   onAccent: '#0A1117',
   /** Amber means that someone is waiting, and nothing else. */
   waiting: '#FBBF24',
+  waitingWash: '#24241D',
   success: '#34D399',
   danger: '#F87171',
   scrim: '#000000B3',
@@ -28,13 +29,15 @@ export const lightColors: Colors = {
   accent: '#0369A1',
   onAccent: '#FFFFFF',
   waiting: '#92400E',
+  waitingWash: '#FEF6DD',
   success: '#046C4E',
   danger: '#B91C1C',
   scrim: '#10141880',
 };
 
 /** The colours that text and icons may take. */
-export type Tone = Exclude<keyof Colors, 'background' | 'panel' | 'raised' | 'line' | 'scrim'>;
+export type Tone =
+  'text' | 'soft' | 'muted' | 'accent' | 'onAccent' | 'waiting' | 'success' | 'danger';
 
 export function tint(color: string, strength = 0.14): string {
   return (

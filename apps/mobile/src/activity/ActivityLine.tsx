@@ -18,7 +18,7 @@ export const ActivityLine = memo(function ActivityLine({ entry, isExact }: Activ
   return (
     <Line gap="md" fills={isExact}>
       <IconTile name={icon} tone={tone} />
-      <Text variant="small" numberOfLines={isExact ? undefined : 2} fills>
+      <Text variant="small" numberOfLines={isExact ? undefined : 4} fills>
         {before}
         <Text variant="smallStrong">{subject}</Text>
         {after}

@@ -60,7 +60,7 @@ export const ConversationRow = memo(function ConversationRow({
     >
       <CustomerAvatar name={customerName} channelKind={channelKind} />
       <Column gap="xs" fills>
-        <Line>
+        <Line wraps>
           <Text variant="strong" numberOfLines={1} fills>
             {customerName}
           </Text>
@@ -71,7 +71,7 @@ export const ConversationRow = memo(function ConversationRow({
           )}
           <Ago time={handoffAt ?? chat.lastMessageAt} isWait={handoffAt !== null} />
         </Line>
-        <Line gap="xs">
+        <Line gap="xs" wraps>
           {lastAttachmentKind !== null && !matchedLine && (
             <Icon name={attachmentIcon(lastAttachmentKind)} size={14} />
           )}

@@ -45,7 +45,7 @@ export function LinkedOrders({ conversationId }: { conversationId: string }): Re
         <Text
           variant="caption"
           tone="muted"
-        >{` ·\u00A0${formatMoney(newest.total, newest.currency)}`}</Text>
+        >{`  ${formatMoney(newest.total, newest.currency)}`}</Text>
       </Text>
       <Badge {...orderLooks[newest.status]} />
       {!more && <Icon name="chevron-right" tone="text" size={18} />}

@@ -25,20 +25,18 @@ interface OrderProps {
 export function OrderCustomer({ order }: OrderProps): ReactElement {
   const router = useRouter();
   const { customerName, channelKind, conversationId: id } = order;
+  const link = channelKind && (
+    <>
+      {`${channelKindNames[channelKind]} · `}
+      <Text variant="caption" tone="accent">
+        Open conversation
+      </Text>
+    </>
+  );
   return (
     <Row onPress={id ? () => router.navigate('Conversation', { id }, { pop: true }) : undefined}>
       <CustomerAvatar name={customerName} channelKind={channelKind} />
-      <Column gap="none" fills>
-        <Text variant="strong">{customerName}</Text>
-        <Text variant="caption" tone="muted">
-          {channelKind ? `${channelKindNames[channelKind]} · ` : 'No linked conversation'}
-          {id && (
-            <Text variant="caption" tone="accent">
-              Open conversation
-            </Text>
-          )}
-        </Text>
-      </Column>
+      <RowText title={customerName} detail={link ?? 'No linked conversation'} />
       <Badge {...orderLooks[order.status]} />
     </Row>
   );

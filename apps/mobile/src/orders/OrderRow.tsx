@@ -13,13 +13,13 @@ export const OrderRow = memo(function OrderRow({ item: order }: { item: Order })
     <Row onPress={() => router.navigate('Order', { id: order.id })}>
       <CustomerAvatar name={order.customerName} channelKind={order.channelKind} />
       <Column gap="xs" fills>
-        <Line>
+        <Line wraps>
           <Text variant="strong" numberOfLines={1} fills>
             {order.customerName}
           </Text>
           <Ago time={order.createdAt} />
         </Line>
-        <Line>
+        <Line wraps>
           <Text variant="small" tone="soft" fills>
             {`#${order.number} · ${formatMoney(order.total, order.currency)}`}
           </Text>

@@ -1,5 +1,15 @@
 import type { Overview } from '@shopbell/contracts';
-import { Column, Icon, Line, radius, Row, space, Text, type IconName } from '@shopbell/design';
+import {
+  Column,
+  Icon,
+  Line,
+  radius,
+  Row,
+  space,
+  Text,
+  withText,
+  type IconName,
+} from '@shopbell/design';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -25,11 +35,11 @@ function Tile({ label, icon, figure, note, isWaiting, onPress }: TileProps): Rea
       style={styles.tile}
     >
       <Column gap="xs" fills style={styles.content}>
-        <Line gap="none" style={styles.heading}>
-          <Text variant="label" tone={tone} fills>
+        <Line gap="none">
+          <Text variant="label" tone={tone} fills style={styles.label}>
             {label}
           </Text>
-          <Icon name={icon} tone={tone} size={17} />
+          <Icon name={icon} tone={tone} size={16} />
         </Line>
         <Text variant={figure < 100_000 ? 'figure' : 'title'} tone={isWaiting ? 'waiting' : 'text'}>
           {figure}
@@ -51,7 +61,7 @@ export function Tiles({
   const now = useNow();
   return (
     <>
-      <Line gap="md" style={styles.pair}>
+      <Line gap="md" wraps style={styles.pair}>
         <Tile
           label="Open chats"
           icon="messages-square"
@@ -72,7 +82,7 @@ export function Tiles({
           onPress={() => router.navigate('Inbox', { filter: 'handoff' })}
         />
       </Line>
-      <Line gap="md" style={styles.pair}>
+      <Line gap="md" wraps style={styles.pair}>
         <Tile
           label="Open orders"
           icon="receipt-text"
@@ -94,8 +104,8 @@ export function Tiles({
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'stretch' },
-  tile: { borderRadius: radius.panel, flex: 1 },
-  // The icon reaches into the padding, so that the longest label fits on the narrowest phone.
-  heading: { marginRight: -space.sm, paddingRight: 1 },
-  content: { alignSelf: 'stretch', padding: space.xs / 2 },
+  tile: { borderRadius: radius.panel, flex: 1, minWidth: withText(130) },
+  // Tighter, so that the longest label fits on the narrowest phone.
+  label: { letterSpacing: 0 },
+  content: { alignSelf: 'stretch', paddingVertical: space.xs / 2 },
 });

@@ -34,8 +34,8 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
           dropdownIconColor={useColors().muted}
           selectedValue={value}
           onValueChange={(chosen) => onChange(chosen)}
-          style={[typography.body, styles.picker]}
-          itemStyle={[typography.body, styles.wheel]}
+          style={[typography.input, styles.picker]}
+          itemStyle={[typography.input, styles.wheel]}
         >
           {shown.map((option) => (
             <Picker.Item key={option.value} {...option} />
@@ -52,7 +52,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.panel,
     borderWidth: 0,
     color: colors.text,
-    minHeight: MIN_TARGET,
+    minHeight: MIN_TARGET - 2,
   },
   wheel: { color: colors.text, height: 120 },
 }));

@@ -28,7 +28,7 @@ export function TextBox({ label, invalid, style, onBlur, ...rest }: TextBoxProps
         onBlur?.(event);
       }}
       style={[
-        typography.body,
+        typography.input,
         styles.box,
         rest.multiline && styles.multiline,
         isFocused && styles.focused,
@@ -47,8 +47,7 @@ export const useBoxStyles = themedStyles((colors) => ({
     borderRadius: radius.input,
     borderWidth: 1,
     color: colors.text,
-    // Safari zooms the page in on any smaller input.
-    fontSize: 16,
+
     minHeight: MIN_TARGET,
     paddingHorizontal: space.md,
     paddingVertical: 10,
