@@ -42,15 +42,13 @@ test('3. Handoff alert', async ({ shop, open }) => {
   await Promise.all([
     expect(phone.button(/^Open handoffs: 1/)).toBeVisible(within5s),
     expect(phone.alert('Tom Becker needs a human')).toBeVisible(within5s),
-    expect
-      .poll(phone.tray, within5s)
-      .toEqual([
-        {
-          title: 'Tom Becker needs a human',
-          body: 'Bakery North · WhatsApp · I want a refund',
-          silent: false,
-        },
-      ]),
+    expect.poll(phone.tray, within5s).toEqual([
+      {
+        title: 'Tom Becker needs a human',
+        body: 'Bakery North · WhatsApp · I want a refund',
+        silent: false,
+      },
+    ]),
   ]);
   await phone.openTab('Inbox');
   await expect(phone.button(/^Tom Becker, WhatsApp, Handoff/)).toBeVisible(within5s);

@@ -78,3 +78,17 @@ test('a double tap moves an order one step', async ({ shop, open }) => {
   await expect(phone.button('Next status')).toBeEnabled();
   expect((await shop.admin.api.orders.get({ id })).timeline).toHaveLength(1);
 });
+
+test("the browser's Back button asks before throwing changes away", async ({ shop, open }) => {
+  const phone = await open(shop.admin, `projects/${shop.id}/catalog`);
+  await phone.push('New product');
+  await phone.field('Name').fill('Bun');
+  await phone.goBack();
+  await phone.choose('Keep editing');
+  await expect(phone.field('Name')).toHaveValue('Bun');
+  await expect(phone).toHaveURL(/catalog\/new\/product/);
+
+  await phone.goBack();
+  await phone.choose('Discard');
+  await expect(phone.text('No products yet')).toBeVisible();
+});

@@ -102,3 +102,20 @@ test('a linked order and its conversation open each other', async ({ shop, open 
   await phone.push('Back');
   await expect(phone.getByRole('tab', { selected: true })).toHaveText('Inbox');
 });
+
+test('a double tap on Take over does not land on the button that takes its place', async ({
+  shop,
+  open,
+}) => {
+  const { conversationId: id } = await shop.customerSays('Tom', 'Hi');
+  const phone = await open(shop.admin, chatPath(shop, id));
+  await expect(phone.thread).toContainText('Hi');
+  await phone.clock.pauseAt(Date.now() + 60_000);
+  await phone.push('Take over');
+  await expect(async () => {
+    await phone.clock.runFor(1);
+    await expect(phone.button('Return to AI')).toBeDisabled({ timeout: 100 });
+  }).toPass();
+  await phone.clock.runFor(400);
+  await expect(phone.button('Return to AI')).toBeEnabled();
+});

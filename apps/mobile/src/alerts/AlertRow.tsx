@@ -13,7 +13,7 @@ import {
 import { memo, type ReactElement } from 'react';
 
 import { Ago } from '../common/Ago';
-import { useAction } from '../common/useAction';
+import { DOUBLE_TAP_MS, useAction } from '../common/useAction';
 import { useRouter } from '../navigation/routes';
 import { useCanWrite } from '../projects/currentProject';
 import { useAccount } from '../state/contexts';
@@ -23,6 +23,15 @@ export const alertLooks: Record<Alert['type'], { icon: IconName; tone: Tone }> =
   new_order: { icon: 'receipt-text', tone: 'accent' },
   system: { icon: 'triangle-alert', tone: 'danger' },
 };
+
+let lastTapAt = 0;
+
+// An acknowledged row leaves its list, and half a double tap must not silence the one that moves up.
+function isFreshTap(): boolean {
+  const previous = lastTapAt;
+  lastTapAt = Date.now();
+  return lastTapAt - previous > DOUBLE_TAP_MS;
+}
 
 function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }): ReactElement {
   const { api, cache } = useAccount();
@@ -36,7 +45,7 @@ function AcknowledgeButton({ alert: { id, title } }: { alert: Alert }): ReactEle
       kind="accent"
       label={`Acknowledge ${title}`}
       disabled={!canWrite || acknowledge.isBusy}
-      onPress={acknowledge.run}
+      onPress={() => isFreshTap() && acknowledge.run()}
     />
   );
 }

@@ -53,10 +53,13 @@ export function PagedList<Item extends Keyed>(props: PagedListProps<Item>): Reac
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHOR}
       refreshControl={refreshControl}
+      onStartReached={list.trim}
       onEndReachedThreshold={2}
       onEndReached={list.loadMore}
       ListFooterComponent={
-        query.hasNextPage ? (
+        query.isFetchingNextPage ||
+        query.isFetchNextPageError ||
+        (query.hasNextPage && query.isPaused) ? (
           <Pending
             read={{ error: query.error, isFetching: query.isFetching, refetch: list.loadMore }}
             rows={1}

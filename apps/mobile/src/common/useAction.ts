@@ -8,6 +8,20 @@ export interface Action<Input extends unknown[] = []> {
   isBusy: boolean;
 }
 
+export const DOUBLE_TAP_MS = 400;
+
+/**
+ * For a step after which another stands under the same finger. On a quick network the answer would
+ * arrive between the two halves of a double tap, so the action stays busy until both are over.
+ */
+export function useStep<Input extends unknown[]>(
+  perform: (...input: Input) => Promise<unknown>,
+): Action<Input> {
+  return useAction((...input: Input) =>
+    Promise.all([perform(...input), new Promise<void>((rest) => setTimeout(rest, DOUBLE_TAP_MS))]),
+  );
+}
+
 /** Something that the user sets off. It cannot run twice at once, and a failure is shown. */
 export function useAction<Input extends unknown[]>(
   perform: (...input: Input) => Promise<unknown>,

@@ -1,7 +1,7 @@
 import { endpoints, type Conversation } from '@shopbell/contracts';
 import { useDialogs, type IconName } from '@shopbell/design';
 
-import { useAction } from '../common/useAction';
+import { useStep } from '../common/useAction';
 import { useCanWrite } from '../projects/currentProject';
 import { useAccount } from '../state/contexts';
 import { useRefresh } from '../state/useRefresh';
@@ -31,7 +31,7 @@ export function useMoves(conversation: Conversation): MoveButton {
   const refresh = useRefresh();
   const canWrite = useCanWrite();
 
-  const action = useAction(async (move: OperatorMove) => {
+  const action = useStep(async (move: OperatorMove) => {
     try {
       const moved = await (move === 'take'
         ? api.conversations.take({ id })

@@ -48,7 +48,10 @@ export class Pager {
   start(): void {
     this.stops = this.channels.flatMap((channel) => [
       channel.onMessage((push) => this.announce(push)),
-      channel.onOpen(({ push }) => this.hideBanner(push.tag)),
+      channel.onOpen((tap) => {
+        this.hideBanner(tap.push.tag);
+        void this.taps.report(tap);
+      }),
     ]);
     // The user may be back from the system's settings.
     this.stops.push(focusManager.subscribe((isFocused) => isFocused && void this.refresh()));

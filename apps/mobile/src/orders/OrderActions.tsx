@@ -3,16 +3,13 @@ import { Button, Dialog, Footer, Text } from '@shopbell/design';
 import { useState, type ReactElement } from 'react';
 
 import { messageOf, refuseField } from '../api/ApiError';
-import { useAction } from '../common/useAction';
+import { useStep } from '../common/useAction';
 import { FormText } from '../forms/fields';
 import { useServerForm } from '../forms/useServerForm';
 import { useCanWrite } from '../projects/currentProject';
 import { useAccount } from '../state/contexts';
 import { useRefresh } from '../state/useRefresh';
 import { orderLooks } from './statusLook';
-
-// On a quick network the answer would arrive between the two halves of a double tap.
-const DOUBLE_TAP_MS = 400;
 
 function CancelDialog({ order, onDone }: { order: Order; onDone(): void }): ReactElement {
   const { api, cache } = useAccount();
@@ -51,8 +48,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
   const refresh = useRefresh();
   const canWrite = useCanWrite();
   const [isCancelling, setCancelling] = useState(false);
-  const advance = useAction(async () => {
-    const rest = new Promise<void>((resume) => setTimeout(resume, DOUBLE_TAP_MS));
+  const advance = useStep(async () => {
     try {
       cache.put(
         'order:updated',
@@ -62,7 +58,6 @@ export function OrderActions({ order }: { order: Order }): ReactElement | null {
       void refresh(endpoints.orders.get);
       throw error;
     }
-    await rest;
   });
 
   const next = nextOrderStatus[order.status];

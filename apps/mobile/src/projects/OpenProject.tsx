@@ -9,7 +9,7 @@ import { Pending } from '../common/Pending';
 import { projectHome } from '../navigation/paths';
 import { useRouter } from '../navigation/routes';
 import { ProjectIdContext, useAccount } from '../state/contexts';
-import { recordOptions } from '../state/queries';
+import { recordOptions, useUser } from '../state/queries';
 import { keyOf } from '../state/queryKeys';
 import { ProjectContext } from './currentProject';
 import { NOT_AVAILABLE } from './NotAvailable';
@@ -41,6 +41,7 @@ function ProjectLost({ id }: { id: string }): null {
 function InProject({ project, children }: { project: Project; children: ReactNode }): ReactElement {
   const account = useAccount();
   const isLive = useStore(account.link.status) === 'live';
+  const { isSuperAdmin } = useUser();
   const { id } = project;
 
   useEffect(() => account.link.watchProject(id), [account, id]);
@@ -52,9 +53,9 @@ function InProject({ project, children }: { project: Project; children: ReactNod
       // At worst another project opens first next time.
       () => {},
     );
-    const timer = setTimeout(() => void warmLists(account, id), WARM_AFTER_MS);
+    const timer = setTimeout(() => void warmLists(account, id, isSuperAdmin), WARM_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [account, id, isLive]);
+  }, [account, id, isLive, isSuperAdmin]);
 
   return (
     <ProjectIdContext value={id}>

@@ -12,7 +12,11 @@ import { prefetchList, recordOptions } from '../state/queries';
 const { conversations, orders, alerts, catalog, partners, journeys, channels } = endpoints;
 
 /** Reads the first page of each list, one at a time, so that all of them open offline. */
-export async function warmLists(account: Account, id: string): Promise<void> {
+export async function warmLists(
+  account: Account,
+  id: string,
+  isSuperAdmin: boolean,
+): Promise<void> {
   for (const filter of inboxFilters)
     await prefetchList(account, conversations.list, { id, query: { filter } });
   for (const status of orderFilters)
@@ -23,6 +27,10 @@ export async function warmLists(account: Account, id: string): Promise<void> {
   await prefetchList(account, partners.list, { id, query: {} });
   await prefetchList(account, journeys.list, { id });
   await prefetchList(account, channels.list, { id });
+  if (isSuperAdmin) {
+    await prefetchList(account, endpoints.members.list, { id });
+    await prefetchList(account, endpoints.activity.list, { id });
+  }
   await prefetchList(account, endpoints.projects.list, { query: { includeArchived: false } });
   await account.queryClient.prefetchQuery(
     recordOptions(account, id, endpoints.settings.get, { id }),

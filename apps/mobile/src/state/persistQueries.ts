@@ -1,5 +1,13 @@
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { endpoints } from '@shopbell/contracts';
+import {
+  focusManager,
+  onlineManager,
+  type InfiniteData,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 
+import { partsOf } from './queryKeys';
 import type { Shelf } from './storage';
 
 export interface SavedQuery {
@@ -13,6 +21,11 @@ const MOST_QUERIES = 400;
 const MOST_CHARACTERS = 600_000;
 const MOST_PAGES = 5;
 const SAVE_EVERY_MS = 1000;
+
+// A search is asked once, and the platform's connection holds a secret.
+function isWorthKeeping(query: Query): boolean {
+  return !query.meta?.isSearch && partsOf(query)[1] !== endpoints.platformConnection.get.path;
+}
 
 function bounded(data: unknown): unknown {
   const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
@@ -48,6 +61,7 @@ export function persistQueries(client: QueryClient, shelf: Shelf<SavedQuery>): (
   function savePatched(): void {
     patched.forEach(save);
     patched.clear();
+    clearTimeout(timer);
     timer = undefined;
   }
 
@@ -58,14 +72,20 @@ export function persistQueries(client: QueryClient, shelf: Shelf<SavedQuery>): (
       void shelf.remove(query.queryHash);
     }
     if (event.type !== 'updated' || event.action.type !== 'success') return;
-    if (query.meta?.isFleeting) return;
+    if (!isWorthKeeping(query)) return;
     if (!event.action.manual) return save(query);
     patched.add(query);
     timer ??= setTimeout(savePatched, SAVE_EVERY_MS);
   });
 
+  // The app may be ended at any moment once it is out of sight.
+  const stops = [
+    unsubscribe,
+    focusManager.subscribe(savePatched),
+    onlineManager.subscribe(savePatched),
+  ];
   return () => {
-    unsubscribe();
+    stops.forEach((stop) => stop());
     clearTimeout(timer);
   };
 }

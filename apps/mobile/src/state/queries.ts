@@ -24,10 +24,14 @@ import { keyOf, type QueryKey } from './queryKeys';
 
 type ItemOf<E extends Endpoint> = ResponseOf<E> extends Page<infer Item> ? Item : never;
 
+const PAGES_KEPT = 5;
+
 export interface List<Item> {
   items: Item[];
   query: UseInfiniteQueryResult<unknown>;
   loadMore(): void;
+  /** Lets go of the pages far down, each of which a refetch would otherwise read again. */
+  trim(): void;
 }
 
 interface RecordOptions<Record> {
@@ -83,12 +87,14 @@ export function useList<E extends Endpoint>(
 ): List<ItemOf<E>> {
   type Data = InfiniteData<Page<ItemOf<E>>, string>;
   const asked = request as { query?: { q?: string } };
+  const account = useAccount();
+  const options = listOptions<ItemOf<E>>(account, useContext(ProjectIdContext), endpoint, asked);
   const query = useInfiniteQuery({
-    ...listOptions<ItemOf<E>>(useAccount(), useContext(ProjectIdContext), endpoint, asked),
+    ...options,
     refetchInterval,
     ...(asked.query?.q && {
       gcTime: 0,
-      meta: { isFleeting: true },
+      meta: { isSearch: true },
       networkMode: 'always',
       placeholderData: (before: Data | undefined) => before,
     }),
@@ -112,7 +118,19 @@ export function useList<E extends Endpoint>(
   useEffect(() => {
     if (isDrained) loadMore();
   }, [isDrained, loadMore]);
-  return { items, query, loadMore };
+
+  function trim(): void {
+    account.queryClient.setQueryData<Data>(options.queryKey, (held) =>
+      held && held.pages.length > PAGES_KEPT
+        ? {
+            pages: held.pages.slice(0, PAGES_KEPT),
+            pageParams: held.pageParams.slice(0, PAGES_KEPT),
+          }
+        : undefined,
+    );
+  }
+
+  return { items, query, loadMore, trim };
 }
 
 /** For a short list that is shown whole, such as the choices of a filter. */
