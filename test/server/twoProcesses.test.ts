@@ -21,7 +21,7 @@ async function startProcess(database, smtp) {
 // The platform and the admin call the first process; Sam is on the second.
 let first: Awaited<ReturnType<typeof startProcess>>;
 let second: typeof first;
-let world: World;
+let world: World & { database: Awaited<ReturnType<typeof createTestDatabase>> };
 let shop: Shop;
 let sam: Person;
 
@@ -29,7 +29,7 @@ beforeEach(async ({ skip }) => {
   skip(!REDIS_URL, 'Set REDIS_URL to test more than one process.');
   const [database, smtp] = await Promise.all([createTestDatabase(), startSmtpServer()]);
   [first, second] = await Promise.all([startProcess(database, smtp), startProcess(database, smtp)]);
-  world = new World(first.url, smtp);
+  world = Object.assign(new World(first.url, smtp), { database });
   for (const cleanup of [
     database.drop,
     smtp.stop,
