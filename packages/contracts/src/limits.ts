@@ -20,6 +20,7 @@ export const limits = {
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 120_000_000,
   signInCode: { digits: 6, minutes: 10, tries: 5 },
+  devicesPerPerson: 250,
   sessionDays: 30,
   requestTimeoutMs: 15_000,
 } as const;

@@ -5,8 +5,21 @@ import { badField } from './http/refusals';
 let knownTimezones: string[] | undefined;
 let knownCurrencies: string[] | undefined;
 
+// ICU leaves UTC out, and lists these cities only under names that they no longer have.
+const UNLISTED = [
+  'UTC',
+  'America/Nuuk',
+  'Asia/Ho_Chi_Minh',
+  'Asia/Kathmandu',
+  'Asia/Kolkata',
+  'Asia/Yangon',
+  'Europe/Kyiv',
+];
+
 export function timezones(): string[] {
-  return (knownTimezones ??= [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])]);
+  return (knownTimezones ??= [
+    ...new Set([...Intl.supportedValuesOf('timeZone'), ...UNLISTED]),
+  ].sort());
 }
 
 export function currencies(): string[] {

@@ -1,4 +1,4 @@
-import { channelKindNames, type Conversation } from '@shopbell/contracts';
+import { channelKindNames, pathOfTarget, type Conversation } from '@shopbell/contracts';
 import { and, eq } from 'drizzle-orm';
 
 import { findUserWithAccess } from '../../core/access/projectAccess';
@@ -36,18 +36,21 @@ async function compose(
   const [first] = waiting;
   if (!person || !first || project.status === 'archived') return undefined;
 
-  const projectLink = `${settings.publicUrl}/app/projects/${project.id}`;
+  const app = `${settings.publicUrl}/app/`;
   const describe = ({ id, customerName, channelKind, handoffAt }: Conversation): string => {
     const waitedMs = Date.parse(clock.now()) - Date.parse(handoffAt ?? clock.now());
     const waited = waitedMs < MINUTE ? 'under a minute' : `${Math.floor(waitedMs / MINUTE)} min`;
     const heading = `${customerName} on ${channelKindNames[channelKind]}, waiting ${waited}`;
-    return `${heading}\n${projectLink}/conversations/${id}`;
+    const path = pathOfTarget({ projectId: project.id, targetType: 'conversation', targetId: id });
+    return `${heading}\n${app}${path}`;
   };
   const paragraphs = [`Waiting for a human at ${project.name}:`, ...waiting.map(describe)];
   let total = waiting.length;
   if (total === MOST_NAMED) {
     total = (await readCounts(db, project.id)).counts.openHandoffs;
-    paragraphs.push(`All ${total} are in the inbox:\n${projectLink}/inbox?filter=handoff`);
+    paragraphs.push(
+      `All ${total} are in the inbox:\n${app}projects/${project.id}/inbox?filter=handoff`,
+    );
   }
   const headline = total === 1 ? needsHuman(first) : `${total} customers need a human`;
   return {

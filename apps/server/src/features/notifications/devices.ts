@@ -1,5 +1,5 @@
-import { LINK_TOKEN, type Device, type DevicePlatform } from '@shopbell/contracts';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { limits, LINK_TOKEN, type Device, type DevicePlatform } from '@shopbell/contracts';
+import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 
 import type { SignedIn } from '../../core/access/callers';
@@ -52,6 +52,15 @@ export async function registerDevice(
       .insert(devices)
       .values({ id: newId(), userId: user.id, installId, ...registration })
       .onConflictDoUpdate({ target: [devices.userId, devices.installId], set: registration });
+
+    // Each cleared browser leaves one behind, so the stalest make room rather than the newest being refused.
+    const stalest = tx
+      .select({ id: devices.id })
+      .from(devices)
+      .where(eq(devices.userId, user.id))
+      .orderBy(desc(devices.registeredAt), desc(devices.id))
+      .offset(limits.devicesPerPerson);
+    await tx.delete(devices).where(inArray(devices.id, stalest));
   });
   return readDevice(caller, installId);
 }

@@ -75,6 +75,14 @@ describe('who is told', () => {
   });
 });
 
+test("past 250 devices, a person's stalest one makes room", async () => {
+  const { notifications } = (await (await world.openShop()).hire('Sam')).api;
+  const body = { platform: 'web', pushToken: 'link' };
+  for (let n = 0; n <= 250; n++) await notifications.registerDevice({ installId: `${n}`, body });
+  expect((await refusal(notifications.getDevice({ installId: '0' }))).status).toBe(404);
+  expect((await notifications.getDevice({ installId: '1' })).pushToken).toBe('link');
+});
+
 describe('the link', () => {
   test('on reconnecting, a device gets what is still relevant and unconfirmed', async () => {
     const shop = await world.openShop();
