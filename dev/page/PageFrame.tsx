@@ -22,7 +22,7 @@ export function PageFrame({ children }: PageFrameProps): ReactElement {
             <Text role="heading" aria-level={1} variant="title">
               Shopbell
             </Text>
-            <Badge label="Playground" tone="accent" />
+            <Badge label="Playground" />
           </Line>
           <Line wraps>
             <Button

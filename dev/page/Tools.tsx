@@ -27,7 +27,7 @@ function useTools(project: ProjectView | undefined): Tool[] {
     {
       icon: areInvited ? 'check' : 'users',
       label: areInvited ? 'Sam and Kim are invited' : 'Invite Sam and Kim',
-      hint: 'Then race for a handoff on two phones',
+      hint: 'To race for a handoff on two phones',
       isSpent: areInvited,
       async apply(param) {
         await projectRoutes.operators.$post({ param });

@@ -5,16 +5,13 @@ import { browserCapabilities } from '../../apps/mobile/web/browserCapabilities';
 import { mountApp } from '../../apps/mobile/web/mountApp';
 import { createFrameTray } from './frameTray';
 import { installNetworkSwitch } from './networkSwitch';
+import { installOwnHistory } from './ownHistory';
 
 // Such as playground/phones/1. It also names everything that this phone stores.
 const basePath = location.pathname.split('/').slice(1, 4).join('/');
 const home = `/${basePath}/`;
 
-// Reloading the playground starts its frames from their first address.
-const placeKey = `${basePath}/place`;
-if (location.pathname === home) history.replaceState(null, '', sessionStorage.getItem(placeKey));
-addEventListener('pagehide', () => sessionStorage.setItem(placeKey, location.href));
-
+installOwnHistory(home, `${basePath}/address`);
 const network = installNetworkSwitch(`${basePath}/isOnline`);
 const tray = createFrameTray();
 const runtime = startRuntime({
