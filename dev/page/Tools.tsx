@@ -27,7 +27,7 @@ function useTools(project: ProjectView | undefined): Tool[] {
     {
       icon: areInvited ? 'check' : 'users',
       label: areInvited ? 'Sam and Kim are invited' : 'Invite Sam and Kim',
-      hint: 'To race for a handoff on two phones',
+      hint: 'To race for a handoff',
       isSpent: areInvited,
       async apply(param) {
         await projectRoutes.operators.$post({ param });
@@ -37,7 +37,7 @@ function useTools(project: ProjectView | undefined): Tool[] {
     {
       icon: 'receipt-text',
       label: 'Place an order',
-      hint: `As ${persona.name}, from the catalog`,
+      hint: `As ${persona.name}`,
       async apply(param) {
         const order = await parseResponse(projectRoutes.orders.$post({ param, json: persona }));
         return `${persona.name} placed an order for ${formatMoney(order.total, order.currency)}.`;
@@ -46,7 +46,7 @@ function useTools(project: ProjectView | undefined): Tool[] {
     {
       icon: 'route',
       label: 'Register a journey',
-      hint: 'A flow of the AI’s that you can switch off',
+      hint: 'An AI flow that you can switch off',
       async apply(param) {
         const { name } = await parseResponse(projectRoutes.journeys.$post({ param }));
         return `“${name}” is under More, Journeys. While it is on, the AI answers about cakes.`;
@@ -82,7 +82,7 @@ export function Tools({ phone, project, onUsed }: ToolsProps): ReactElement {
         <ToolRow
           icon="store"
           label="Fill a sample bakery"
-          hint={bakery.isBusy ? 'Baking…' : 'A project with chats, orders and a catalog'}
+          hint={bakery.isBusy ? 'Baking…' : 'A new project, already busy'}
           disabled={!phone.status || bakery.isBusy}
           onPress={bakery.run}
         />
