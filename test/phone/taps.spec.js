@@ -45,6 +45,17 @@ test('a tap that starts the app opens the chat, and the next launch does not', a
   expectTab(phone, 'Overview', 'Bakery North');
 });
 
+test('the tap that once started the app does not come back after a later tap', async () => {
+  const { phone, server, mia } = await rungBy('omar');
+  phone.kill();
+  await phone.tapNotification();
+  await phone.settle(() => server.handOff(mia));
+  await phone.tapNotification();
+
+  await phone.launch();
+  expectTab(phone, 'Overview', 'Bakery North');
+});
+
 test.each([
   ['the open project', 'mia', 'Bakery North'],
   ['another project', 'omar', 'Florist South'],

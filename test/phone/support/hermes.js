@@ -21,8 +21,9 @@ export function narrowToHermes() {
 
   const { URL, URLSearchParams } = require('react-native/Libraries/Blob/URL');
   const { AbortController, AbortSignal } = require('abort-controller/dist/abort-controller');
+  const FormData = require('react-native/Libraries/Network/FormData').default;
   const navigator = { product: 'ReactNative' };
-  const provided = { AbortController, AbortSignal, navigator, URL, URLSearchParams };
+  const provided = { AbortController, AbortSignal, FormData, navigator, URL, URLSearchParams };
   for (const [name, value] of Object.entries(provided)) {
     Object.defineProperty(globalThis, name, { value, configurable: true });
   }

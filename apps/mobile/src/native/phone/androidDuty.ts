@@ -17,6 +17,7 @@ export function createAndroidDuty(): Duty {
           ...androidMark,
           channelId: await notifee.createChannel({ ...channel, vibration: false, badge: false }),
           ongoing: true,
+          autoCancel: false,
           asForegroundService: true,
           foregroundServiceTypes: [
             AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE,

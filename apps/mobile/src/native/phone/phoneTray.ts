@@ -7,6 +7,7 @@ import { AuthorizationStatus, EventType, notifee, type Event, type Notification 
 import { channels, HANDOFF_CATEGORY, TAKE_OVER, toNotification } from './notificationLook';
 
 const HAS_ASKED_KEY = 'tray/hasAsked';
+const LAST_LAUNCH_KEY = 'tray/lastLaunch';
 
 function pushIn(notification: Notification | undefined): Push | undefined {
   const push = notification?.data?.push;
@@ -18,7 +19,7 @@ async function shownPushes(): Promise<Push[]> {
   return shown.flatMap(({ notification }) => pushIn(notification) ?? []);
 }
 
-function listenForTaps(): Tray['onTap'] {
+function listenForTaps(storage: AsyncStorage): Tray['onTap'] {
   const handlers = new Set<(tap: Tap) => void>();
 
   function report({ notification, pressAction }: Event['detail']): void {
@@ -29,12 +30,20 @@ function listenForTaps(): Tray['onTap'] {
   function onEvent({ type, detail }: Event): void {
     if (type === EventType.PRESS || type === EventType.ACTION_PRESS) report(detail);
   }
+  // Android hands the same launching tap to every start from its list of recent apps.
+  async function reportLaunch(): Promise<void> {
+    const launch = await notifee.getInitialNotification();
+    const receiptId = pushIn(launch?.notification)?.receiptId;
+    if (!launch || !receiptId || receiptId === (await storage.getItem(LAST_LAUNCH_KEY))) return;
+    report(launch);
+    await storage.setItem(LAST_LAUNCH_KEY, receiptId);
+  }
+  void reportLaunch();
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(async (event) => onEvent(event));
 
   return (handler) => {
     handlers.add(handler);
-    void notifee.getInitialNotification().then((launch) => launch && report(launch));
     return () => handlers.delete(handler);
   };
 }
@@ -79,6 +88,6 @@ export function createPhoneTray(storage: AsyncStorage): Tray {
       const doomed = (await shownPushes()).filter(matches);
       await Promise.all(doomed.map(({ tag }) => notifee.cancelNotification(tag)));
     },
-    onTap: listenForTaps(),
+    onTap: listenForTaps(storage),
   };
 }
