@@ -19,6 +19,8 @@ const hermesc = path.join(
   'hermesc',
   HERMES_BINARIES[process.platform],
 );
+// The compiler on npm has no build for Linux on Arm.
+const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
 const megabytesOf = (file) => statSync(file).size / 1e6;
 
@@ -31,24 +33,19 @@ for (const platform of ['ios', 'android']) {
   const script = `build/${platform}.jsbundle`;
   const bytecode = `build/${platform}.hbc`;
   run(
-    process.execPath,
-    ...[cli, 'bundle', '--platform', platform, '--entry-file', 'index.js'],
-    ...[
-      '--dev',
-      'false',
-      '--minify',
-      'false',
-      '--bundle-output',
-      script,
-      '--assets-dest',
-      'build/assets',
-    ],
+    ...[process.execPath, cli, 'bundle', '--platform', platform, '--entry-file', 'index.js'],
+    ...['--dev', 'false', '--minify', String(!hasCompiler)],
+    ...['--bundle-output', script, '--assets-dest', 'build/assets'],
   );
   // A source map beside the bytecode keeps the debug tables out of it.
-  run(hermesc, '-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, script);
+  if (hasCompiler)
+    run(hermesc, '-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecode, script);
 
-  const size = megabytesOf(bytecode);
-  console.log(`${platform}: ${size.toFixed(2)} MB of Hermes bytecode`);
+  const size = megabytesOf(hasCompiler ? bytecode : script);
+  const kind = hasCompiler
+    ? 'Hermes bytecode'
+    : `JavaScript, NOT compiled on ${process.arch} Linux`;
+  console.log(`${platform}: ${size.toFixed(2)} MB of ${kind}`);
   if (size > MOST_MEGABYTES) {
     console.error(`The ${platform} bundle is over ${MOST_MEGABYTES} MB.`);
     process.exitCode = 1;
