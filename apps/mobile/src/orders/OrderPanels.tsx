@@ -6,6 +6,7 @@ import {
   Line,
   Panel,
   Row,
+  RowText,
   space,
   Text,
   themedStyles,
