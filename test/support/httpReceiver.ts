@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
 type Answer = { status: number; json?: unknown; headers?: Record<string, string> };
@@ -17,12 +18,12 @@ export async function startReceiver<Received>(
   const server = createServer(async (request, response) => {
     const body = await buffer(request).catch(() => undefined);
     if (!body) return;
-    const received = read(body, request.headers);
+    const received = read(body, request.headers as Record<string, string>);
     receiver.received.push(received);
     const { status, json, headers } = await receiver.answer(received);
     response.writeHead(status, headers).end(JSON.stringify(json));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  receiver.url = `http://127.0.0.1:${server.address().port}/`;
+  receiver.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/`;
   return receiver;
 }

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 
 import PostalMime from 'postal-mime';
@@ -16,7 +17,7 @@ export async function startSmtpServer() {
     onConnect: (_, accept) => accept(state.isDown ? new Error('Out of service') : undefined),
     async onData(stream, { envelope }, done) {
       const raw = await buffer(stream);
-      const { subject, text } = await PostalMime.parse(raw);
+      const { subject = '', text = '' } = await PostalMime.parse(raw);
       for (const { address } of envelope.rcptTo) {
         mails.push({ to: address, subject, text, raw: raw.toString() });
       }
@@ -27,7 +28,7 @@ export async function startSmtpServer() {
   server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(state, {
-    url: `smtp://127.0.0.1:${server.server.address().port}`,
+    url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     mails,
     sentTo: (email: string, subject = /./) =>
       mails.filter((mail) => mail.to === email && subject.test(mail.subject)),

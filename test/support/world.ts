@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Push } from '@shopbell/contracts';
+import type { Api, Push, Role, WebhookBody } from '@shopbell/contracts';
 import { io } from 'socket.io-client';
 import { Webhook } from 'standardwebhooks';
 
@@ -11,7 +11,14 @@ import { until } from './until';
 
 export const ADMIN_EMAIL = 'ada@example.com';
 
-export type Person = Awaited<ReturnType<World['signIn']>>;
+export interface Person {
+  id: string;
+  email: string;
+  name: string;
+  token: string;
+  api: Api;
+}
+
 export type Shop = Awaited<ReturnType<World['openShop']>>;
 
 /** The people, shops and devices around one Shopbell, all made through its public interfaces. */
@@ -33,7 +40,7 @@ export class World {
   }
 
   async end() {
-    while (this.cleanups.length > 0) await this.cleanups.pop()();
+    while (this.cleanups.length > 0) await this.cleanups.pop()?.();
   }
 
   /** The code in the next mail to this address, which `ask` brings about. */
@@ -66,9 +73,9 @@ export class World {
     const { apiKey } = await api.platformConnection.createKey({ id });
     const platform = apiClient(this.url, apiKey).platform;
 
-    const webhooks = await startReceiver((body, headers) => ({
+    const webhooks = await startReceiver((body, headers): WebhookBody & { id?: string } => ({
       id: headers['webhook-id'],
-      ...new Webhook(secret).verify(body, headers),
+      ...(new Webhook(secret).verify(body, headers) as WebhookBody),
     }));
     this.onEnd(webhooks.stop);
     const { secret } = await api.platformConnection.setWebhook({ id, body: { url: webhooks.url } });
@@ -89,7 +96,7 @@ export class World {
       replies: () => webhooks.received.filter(({ type }) => type === 'reply.created'),
       counts: async () => (await api.overview.get({ id })).counts,
       alerts: async () => (await api.alerts.list({ id, query: { limit: 100 } })).items,
-      hire: async (personName: string, role = 'operator') => {
+      hire: async (personName: string, role: Role = 'operator') => {
         const email = `${randomUUID().slice(0, 8)}@example.com`;
         await api.members.invite({ id, body: { email, role } });
         return this.signIn(email, personName);
@@ -98,7 +105,10 @@ export class World {
   }
 
   /** Opens a socket that records all it hears. */
-  async listen(person: { token: string }, { installId = undefined, url = this.url } = {}) {
+  async listen(
+    person: { token: string },
+    { installId, url = this.url }: { installId?: string; url?: string } = {},
+  ) {
     const socket = io(url, {
       transports: ['websocket'],
       auth: { token: person.token, installId },
@@ -107,9 +117,9 @@ export class World {
       reconnectionDelayMax: 300,
     });
     this.onEnd(() => socket.close());
-    const events = [];
+    const events: { name: string; record: unknown }[] = [];
     socket.onAny((name, record) => events.push({ name, record }));
-    await new Promise((resolve, reject) =>
+    await new Promise<void>((resolve, reject) =>
       socket.on('connect', resolve).on('connect_error', reject),
     );
     return {
@@ -128,7 +138,7 @@ export class World {
     const body = { platform: 'android', pushToken: 'link' };
     await person.api.notifications.registerDevice({ installId, body });
     const link = await this.listen(person, { installId, url });
-    const confirmations = [];
+    const confirmations: Promise<unknown>[] = [];
     link.socket.on('push', ({ receiptId }) => {
       if (!confirms) return;
       confirmations.push(this.visitor.notifications.confirmPush({ receiptId }).catch(() => {}));
@@ -140,7 +150,7 @@ export class World {
       async pushes(): Promise<Push[]> {
         if (link.socket.connected) await link.join('');
         await Promise.all(confirmations);
-        return link.heard('push');
+        return link.heard('push') as Push[];
       },
     };
   }
