@@ -24,16 +24,13 @@ export function AppFrame({ children }: ParentProps): ReactElement {
   return (
     <ColorsContext value={colors}>
       <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: colors.background }]}
-      >
-        <SafeAreaView style={styles.fill}>
+      <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View role="main" style={styles.column}>
             {children}
           </View>
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
     </ColorsContext>
   );
 }

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { MIN_TARGET, space, tint, type Tone } from './tokens';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StripProps {
   icon: IconName;
@@ -17,6 +18,7 @@ interface StripProps {
 
 /** A line across the screen that tells of a state, such as being offline. */
 export function Strip({ icon, text, tone = 'soft', onPress }: StripProps): ReactElement {
+  useAnnouncement(text);
   const colors = useColors();
   const fill = { backgroundColor: tone === 'soft' ? colors.raised : tint(colors[tone], 0.1) };
   const content = (
@@ -28,7 +30,7 @@ export function Strip({ icon, text, tone = 'soft', onPress }: StripProps): React
     </>
   );
   return (
-    <View role="status" aria-live="polite" style={[fill, !onPress && styles.strip]}>
+    <View role="status" style={[fill, !onPress && styles.strip]}>
       {onPress ? (
         <Touchable onPress={onPress} style={[styles.strip, styles.target]}>
           {content}

@@ -7,13 +7,13 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Icon } from './Icon';
 import { Line } from './layout';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Toaster {
   done(text: string): void;
@@ -39,9 +39,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     [],
   );
 
+  useAnnouncement(toast?.text);
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(() => setToast(undefined), toast.isProblem ? 6000 : 3000);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -27,3 +27,4 @@ export { MIN_TARGET, radius, space, tint, type Tone } from './tokens';
 export { TopBar } from './TopBar';
 export { Touchable } from './Touchable';
 export { withText } from './typography';
+export { useAnnouncement } from './useAnnouncement';

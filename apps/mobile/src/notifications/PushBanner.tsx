@@ -7,9 +7,10 @@ import {
   space,
   Text,
   themedStyles,
+  useAnnouncement,
 } from '@shopbell/design';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { alertLooks } from '../alerts/AlertRow';
 import type { Tap } from '../native/capabilities';
@@ -22,9 +23,9 @@ export function PushBanner({ onOpen }: { onOpen(tap: Tap): void }): ReactElement
   const pager = usePager();
   const { banner: push } = usePagerState();
 
+  useAnnouncement(push?.title);
   useEffect(() => {
     if (!push) return undefined;
-    AccessibilityInfo.announceForAccessibility(push.title);
     const shownMs = push.type === 'handoff' ? SHOWN_MS.handoff : SHOWN_MS.other;
     const timer = setTimeout(() => pager.hideBanner(push.tag), shownMs);
     return () => clearTimeout(timer);

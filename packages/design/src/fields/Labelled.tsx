@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Column } from '../layout';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface LabelProps {
   label: string;
@@ -12,6 +13,7 @@ export interface LabelProps {
 export function Labelled(props: LabelProps & { children: ReactNode }): ReactElement {
   const { label, hint, error, children } = props;
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text aria-hidden variant="label" tone="muted">
@@ -21,7 +23,7 @@ export function Labelled(props: LabelProps & { children: ReactNode }): ReactElem
       {note ? (
         <Text
           role={error ? 'alert' : undefined}
-          aria-live="polite"
+
           variant="caption"
           tone={error ? 'danger' : 'muted'}
         >
