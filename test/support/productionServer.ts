@@ -26,8 +26,8 @@ export async function freePort(): Promise<number> {
 }
 
 /** Runs the production build as `npm start` does. */
-export function spawnServer(env: Record<string, string | undefined>) {
-  const child = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', 'pipe', 'pipe'] });
+export function spawnServer(env: Record<string, string | undefined>, script = MAIN) {
+  const child = spawn(process.execPath, [script], { env, stdio: ['ignore', 'pipe', 'pipe'] });
   const server = {
     child,
     output: '',
