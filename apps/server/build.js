@@ -14,8 +14,11 @@ await build({
   splitting: true,
   minifyWhitespace: true,
   minifySyntax: true,
+  // Node prints the whole line that a crash came from.
+  lineLimit: 500,
   sourcemap: true,
-  external: ['sharp', 'pg-native'],
+  // Bundled, the OpenAPI library would keep all of zod and its locales from being shaken out.
+  external: ['sharp', 'pg-native', '@hono/zod-openapi'],
   banner: {
     js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
   },

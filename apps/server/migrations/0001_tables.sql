@@ -335,7 +335,7 @@ ALTER TABLE "journeys" ADD CONSTRAINT "journeys_project_id_projects_id_fk" FOREI
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "outbox_due" ON "outbox" USING btree ("run_at","id");--> statement-breakpoint
+CREATE INDEX "outbox_due" ON "outbox" USING btree ("lane","run_at","id");--> statement-breakpoint
 CREATE INDEX "outbox_lines" ON "outbox" USING btree ("line","id") WHERE line is not null;--> statement-breakpoint
 CREATE INDEX "catalog_items_all" ON "catalog_items" USING btree ("project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "catalog_items_by_photo" ON "catalog_items" USING btree ("photo_id");--> statement-breakpoint
@@ -347,11 +347,15 @@ CREATE INDEX "orders_by_status" ON "orders" USING btree ("project_id","status","
 CREATE INDEX "orders_by_conversation" ON "orders" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "partners_all" ON "partners" USING btree ("project_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "inbox_all" ON "conversations" USING btree ("project_id","last_message_at","id");--> statement-breakpoint
-CREATE INDEX "inbox_channel" ON "conversations" USING btree ("channel_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "inbox_open" ON "conversations" USING btree ("project_id","last_message_at","id") WHERE status <> 'closed';--> statement-breakpoint
 CREATE INDEX "inbox_closed" ON "conversations" USING btree ("project_id","last_message_at","id") WHERE status = 'closed';--> statement-breakpoint
 CREATE INDEX "inbox_mine" ON "conversations" USING btree ("assignee_id","project_id","last_message_at","id") WHERE status = 'human';--> statement-breakpoint
 CREATE INDEX "inbox_handoff" ON "conversations" USING btree ("project_id","handoff_at","id") WHERE status = 'handoff';--> statement-breakpoint
+CREATE INDEX "channel_all" ON "conversations" USING btree ("channel_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "channel_open" ON "conversations" USING btree ("channel_id","last_message_at","id") WHERE status <> 'closed';--> statement-breakpoint
+CREATE INDEX "channel_closed" ON "conversations" USING btree ("channel_id","last_message_at","id") WHERE status = 'closed';--> statement-breakpoint
+CREATE INDEX "channel_mine" ON "conversations" USING btree ("assignee_id","channel_id","last_message_at","id") WHERE status = 'human';--> statement-breakpoint
+CREATE INDEX "channel_handoff" ON "conversations" USING btree ("channel_id","handoff_at","id") WHERE status = 'handoff';--> statement-breakpoint
 CREATE INDEX "customer_names_search" ON "customer_names" USING gin (search_grams(search_text)) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "messages_thread" ON "messages" USING btree ("conversation_id","sent_at","position");--> statement-breakpoint
 CREATE INDEX "messages_by_channel_id" ON "messages" USING btree ("channel_message_id") WHERE channel_message_id is not null;--> statement-breakpoint

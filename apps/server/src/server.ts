@@ -3,6 +3,7 @@ import type { Clock } from './core/clock';
 import { createCountsAnnouncer } from './core/counts/announcer';
 import { openDatabase } from './core/db/database';
 import { migrateDatabase } from './core/db/migrate';
+import { startUpkeep } from './core/db/upkeep';
 import { createApi, type HttpApp } from './core/http/api';
 import { listen } from './core/http/listen';
 import { Outbound } from './core/http/outbound';
@@ -49,7 +50,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     ...{ settings, clock, log, mailer, db, transaction, rates, realtime },
     outbound: new Outbound(settings.allowedPrivateHosts),
     announceCounts: createCountsAnnouncer(db, realtime, log),
-    wakeOutbox: () => worker.wake(),
+    wakeOutbox: (lane) => worker.wake(lane),
   };
   const worker = new OutboxWorker(services, allJobHandlers(signInPolicy));
   const link = new ProcessLink(settings, realtime, parts.onDisplaced);
@@ -75,7 +76,8 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
     }
     const listener = await listen(services, app);
     worker.start();
-    stops.push(startSweeping(services, allSweeps), () => worker.stop(), listener.close);
+    stops.push(startUpkeep(services), startSweeping(services, allSweeps));
+    stops.push(() => worker.stop(), listener.close);
     return { port: listener.port, services, stop };
   } catch (error) {
     await stop();

@@ -16,12 +16,13 @@ export function countCodePoints(text: string): number {
 }
 
 export function fitsLength(text: string, max: number): boolean {
-  return text.length <= max || countCodePoints(text) <= max;
+  // A code point takes one or two units, so most lengths need no counting.
+  return text.length <= max || (text.length <= 2 * max && countCodePoints(text) <= max);
 }
 
 export function shorten(text: string, max: number): string {
   if (fitsLength(text, max)) return text;
-  const kept = Array.from(text).slice(0, max - 1);
+  const kept = Array.from(text.slice(0, 2 * max)).slice(0, max - 1);
   return `${kept.join('')}…`;
 }
 

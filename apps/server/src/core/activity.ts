@@ -3,8 +3,8 @@ import { getTableColumns, type SQL } from 'drizzle-orm';
 
 import type { Db } from './db/database';
 import { nameOfUser } from './db/expressions';
+import { insertJsonRows } from './db/jsonRows';
 import { fetchPage, ordering } from './db/paging';
-import { prepared, type Slots } from './db/prepared';
 import { activity } from './db/schema';
 
 const entryColumns = { ...getTableColumns(activity), actorName: nameOfUser(activity.actorId) };
@@ -14,12 +14,23 @@ const newestFirst = ordering<ActivityEntry>('newest', [activity.at, activity.id]
   entry.id,
 ]);
 
-export const insertActivity = prepared((db, $: Slots<ActivityEntry>) => {
-  const { id, projectId, actorId, action, targetType, targetId, targetName, detail, at } = $;
-  return db
-    .insert(activity)
-    .values({ id, projectId, actorId, action, targetType, targetId, targetName, detail, at });
-});
+export function insertActivity(entriesAsJson: SQL): SQL {
+  return insertJsonRows(
+    activity,
+    [
+      'id',
+      'projectId',
+      'actorId',
+      'action',
+      'targetType',
+      'targetId',
+      'targetName',
+      'detail',
+      'at',
+    ],
+    entriesAsJson,
+  );
+}
 
 export function listActivity(
   db: Db,

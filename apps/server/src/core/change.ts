@@ -1,11 +1,18 @@
-import type { ActivityAction, Counts, ProjectEvents, TargetType } from '@shopbell/contracts';
+import type {
+  ActivityAction,
+  ActivityEntry,
+  Counts,
+  ProjectEvents,
+  TargetType,
+} from '@shopbell/contracts';
 import { v7 as newId } from 'uuid';
 
 import { insertActivity } from './activity';
 import { addToCounts, NO_COUNTS } from './counts/counts';
 import type { Db } from './db/database';
+import { prepared, type Slots } from './db/prepared';
 import type { JobKind, JobOptions } from './outbox/jobs';
-import { insertJob } from './outbox/queue';
+import { insertJobs, type NewJob } from './outbox/queue';
 import { signalAccessChange } from './realtime/processLink';
 import type { Services } from './services';
 
@@ -27,8 +34,16 @@ export interface Target {
   projectId?: string;
 }
 
+const storeTrail = prepared((db, $: Slots<Record<'entries' | 'jobs' | 'counts', string>>) => {
+  const recorded = db.$with('recorded', {}).as(insertActivity($.entries));
+  const enqueued = db.$with('enqueued', {}).as(insertJobs($.jobs));
+  return addToCounts(db.with(recorded, enqueued), $.counts);
+});
+
 /** One transaction, with everything that must be stored with it or told after it. */
 export class Change {
+  private readonly entries: ActivityEntry[] = [];
+  private readonly jobs: NewJob[] = [];
   private readonly countChanges = new Map<string, Counts>();
   private readonly effects: (() => unknown)[] = [];
 
@@ -45,7 +60,7 @@ export class Change {
     const [result, effects] = await services.transaction(async (tx) => {
       const change = new Change(services, tx, user);
       const result = await work(change);
-      await change.storeCounts();
+      await change.store();
       return [result, change.effects] as const;
     });
     await Promise.all(effects.map((effect) => effect()));
@@ -68,7 +83,7 @@ export class Change {
     this.afterCommit(() => this.services.realtime.emit(projectId, name, record));
   }
 
-  async record(action: ActivityAction, target: Target, detail?: string): Promise<void> {
+  record(action: ActivityAction, target: Target, detail?: string): ActivityEntry {
     const { projectId = target.id } = target;
     const entry = {
       id: newId(),
@@ -82,8 +97,9 @@ export class Change {
       detail: detail ?? null,
       at: this.now(),
     };
-    await insertActivity(this.tx, entry);
+    this.entries.push(entry);
     this.emit(projectId, 'activity:created', entry);
+    return entry;
   }
 
   /** Their sockets lose what they may no longer hear: here before the answer, elsewhere just after. */
@@ -92,21 +108,22 @@ export class Change {
     this.afterCommit(() => this.services.realtime.recheckUser(userId));
   }
 
-  async enqueue<Payload>(
+  enqueue<Payload>(
     kind: JobKind<Payload>,
     payload: Payload,
-    { runAt, line, waitsOn = '' }: JobOptions = {},
-  ): Promise<void> {
+    { runAt, line, lane: laneName = '' }: JobOptions = {},
+  ): void {
     const createdAt = this.now();
-    await insertJob(this.tx, {
+    const lane = `${kind.name}:${laneName}`;
+    this.jobs.push({
       kind: kind.name,
-      payload: JSON.stringify(payload),
-      lane: `${kind.name}:${waitsOn}`,
+      payload,
+      lane,
       line: line === undefined ? null : `${kind.name}:${line}`,
       runAt: runAt ?? createdAt,
       createdAt,
     });
-    if (!runAt) this.afterCommit(this.services.wakeOutbox);
+    if (!runAt) this.afterCommit(() => this.services.wakeOutbox(lane));
   }
 
   count(projectId: string, name: keyof Counts, difference: number): void {
@@ -115,12 +132,19 @@ export class Change {
     this.countChanges.set(projectId, { ...counts, [name]: counts[name] + difference });
   }
 
-  // Last and in a fixed order, so these shared rows are held briefly and cannot deadlock.
-  private async storeCounts(): Promise<void> {
-    const byProject = [...this.countChanges].sort(([a], [b]) => (a < b ? -1 : 1));
-    for (const [projectId, counts] of byProject) {
-      await addToCounts(this.tx, { projectId, ...counts });
+  // Last and in a fixed order, so the counts' shared rows are held briefly and cannot deadlock.
+  private async store(): Promise<void> {
+    const { entries, jobs } = this;
+    const counts = [...this.countChanges]
+      .sort(([a], [b]) => (a < b ? -1 : 1))
+      .map(([projectId, differences]) => ({ projectId, ...differences }));
+    if (entries.length + jobs.length + counts.length === 0) return;
+    await storeTrail(this.tx, {
+      entries: JSON.stringify(entries),
+      jobs: JSON.stringify(jobs),
+      counts: JSON.stringify(counts),
+    });
+    for (const { projectId } of counts)
       this.afterCommit(() => this.services.announceCounts(projectId));
-    }
   }
 }

@@ -17,5 +17,6 @@ export interface Services extends Pick<Database, 'db' | 'transaction'> {
   rates: RateLimits;
   realtime: Realtime;
   announceCounts(projectId: string): void;
-  wakeOutbox(): void;
+  /** Has the worker look for due jobs now, in one lane or in all. */
+  wakeOutbox(lane?: string): void;
 }

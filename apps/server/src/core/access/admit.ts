@@ -1,9 +1,10 @@
 import type { Access, Endpoint } from '@shopbell/contracts';
 import { eq, sql } from 'drizzle-orm';
 
+import { batched } from '../db/batched';
 import { prepared, type Slots } from '../db/prepared';
 import { apiKeys, projects } from '../db/schema';
-import { notFound, Refusal } from '../http/refusals';
+import { found, notFound, Refusal } from '../http/refusals';
 import type { HttpContext } from '../http/route';
 import { hashSecret } from '../secrets';
 import type { Services } from '../services';
@@ -19,13 +20,28 @@ export function notSuperAdmin(): Refusal {
   return new Refusal('forbidden', 'Only a super admin can do this.');
 }
 
-const selectKey = forEachOwner((projectIdOf) =>
-  prepared((db, $: Slots<{ keyHash: string; recordId: string | null }>) =>
+const selectKeys = prepared((db, $: Slots<{ keyHashes: string[] }>) =>
+  db
+    .select({ keyHash: apiKeys.keyHash, project: projects })
+    .from(apiKeys)
+    .innerJoin(projects, eq(projects.id, apiKeys.projectId))
+    .where(sql`${apiKeys.keyHash} = any(${$.keyHashes})`),
+);
+
+const findKey = batched(
+  async (db, keyHashes: string[]) => {
+    const keys = await selectKeys(db, { keyHashes: [...new Set(keyHashes)] });
+    return keyHashes.map((keyHash) => keys.find((key) => key.keyHash === keyHash));
+  },
+  { atOnce: 1 },
+);
+
+const selectOwner = forEachOwner((projectIdOf) =>
+  prepared((db, $: Slots<PathRecord>) =>
     db
-      .select({ project: projects, ownerId: sql<string | null>`${projectIdOf($.recordId)}` })
-      .from(apiKeys)
-      .innerJoin(projects, eq(projects.id, apiKeys.projectId))
-      .where(eq(apiKeys.keyHash, $.keyHash)),
+      .select({ id: projects.id })
+      .from(projects)
+      .where(eq(projects.id, projectIdOf($.recordId))),
   ),
 );
 
@@ -34,13 +50,13 @@ async function admitPlatform(
   apiKey: string,
   record: PathRecord | undefined,
 ): Promise<InProject> {
-  const [key] = await selectKey[record?.collection ?? 'projects'](services.db, {
-    keyHash: hashSecret(apiKey),
-    recordId: record?.recordId ?? null,
-  });
+  const key = await findKey(services.db, hashSecret(apiKey));
   if (!key) throw new Refusal('unauthenticated', "Send the project's API key as a bearer token.");
   await services.rates.spend('platformCalls', key.project.id);
-  if (record && key.ownerId !== key.project.id) throw key.ownerId ? notYourProject() : notFound();
+  if (record) {
+    const owner = found(await selectOwner[record.collection](services.db, record));
+    if (owner.id !== key.project.id) throw notYourProject();
+  }
   return { services, project: key.project };
 }
 

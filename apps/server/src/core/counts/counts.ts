@@ -1,10 +1,12 @@
 import type { Counts, CountsChange } from '@shopbell/contracts';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { QueryBuilder, type PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Db } from '../db/database';
 import { increment, isOneOf } from '../db/expressions';
-import { prepared, type Slots } from '../db/prepared';
+import { jsonRows } from '../db/jsonRows';
+import { prepared, type Preparable, type Slots } from '../db/prepared';
 import { conversations, countSlots } from '../db/schema';
 import { found } from '../http/refusals';
 
@@ -24,24 +26,31 @@ export function totalOfSlots(column: PgColumn): SQL<number> {
   return sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 }
 
-export const addToCounts = prepared((db, $: Slots<Counts & { projectId: string }>) =>
-  db
-    .insert(countSlots)
-    .values({
-      projectId: $.projectId,
+/** Takes a JSON array of `{ projectId, ...counts }`, and locks their slots in that order. */
+export function addToCounts(db: Pick<Db, 'insert'>, differencesAsJson: SQL): Preparable<unknown> {
+  const types = { projectId: 'uuid', ...forEachCount(() => 'integer') };
+  const differences = new QueryBuilder()
+    .select({
+      projectId: sql`"projectId"`.as('project_id'),
       // By connection, so that transactions running at once seldom share a slot.
-      slot: sql`pg_backend_pid() % 64`,
-      changes: 1,
-      ...forEachCount((name) => $[name]),
+      slot: sql`pg_backend_pid() % 64`.as('slot'),
+      ...forEachCount((name) => sql`${sql.identifier(name)}`.as(name)),
+      changes: sql`1`.as('changes'),
     })
+    .from(jsonRows(differencesAsJson, 'difference', types));
+  return db
+    .insert(countSlots)
+    .select(differences)
     .onConflictDoUpdate({
       target: [countSlots.projectId, countSlots.slot],
       set: {
         changes: increment(countSlots.changes),
-        ...forEachCount((name) => increment(countSlots[name], $[name])),
+        ...forEachCount((name) =>
+          increment(countSlots[name], sql.raw(`excluded.${toSnakeCase(name)}`)),
+        ),
       },
-    }),
-);
+    });
+}
 
 const selectCounts = prepared((db, $: Slots<{ projectId: string }>) => {
   const oldestHandoff = db

@@ -19,6 +19,11 @@ export function isOneOf(column: PgColumn, constants: readonly string[]): SQL {
   return inArray(column, constants).inlineParams();
 }
 
+/** An equality that no index serves, which leaves the planner only the index that was meant. */
+export function eqUnindexed(column: PgColumn, value: SQL | string): SQL {
+  return sql`${column} is not distinct from ${value}`;
+}
+
 export function increment(column: PgColumn, by: SQL | number = 1): SQL<number> {
   return sql`${column} + ${by}`;
 }

@@ -11,12 +11,16 @@ interface Executable<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
 
+export interface Preparable<Result> {
+  prepare(name: string): Executable<Result>;
+}
+
 const slots = new Proxy({}, { get: (_, name: string) => sql`${sql.placeholder(name)}` });
 let statementCount = 0;
 
 /** For hot paths: Drizzle builds the query once, and PostgreSQL plans it once a connection. */
 export function prepared<Values extends object, Result>(
-  build: (db: Db, $: Slots<Values>) => { prepare(name: string): Executable<Result> },
+  build: (db: Db, $: Slots<Values>) => Preparable<Result>,
 ): Statement<Values, Result> {
   const name = `statement_${++statementCount}`;
   const built = new WeakMap<Db, Executable<Result>>();

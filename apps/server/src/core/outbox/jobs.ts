@@ -3,7 +3,7 @@ import type { Services } from '../services';
 
 export interface JobKind<Payload> {
   name: string;
-  /** About how many may run at once for each thing that they wait on. */
+  /** About how many may run at once in each lane. */
   atOnce: number;
   /** Carries the payload's type only. */
   payload?: Payload;
@@ -13,8 +13,8 @@ export interface JobOptions {
   runAt?: string;
   /** Jobs of a kind that share a line run one at a time, in the order they were enqueued. */
   line?: string;
-  /** The outside party that the job depends on. A slow one holds up only its own jobs. */
-  waitsOn?: string;
+  /** Jobs hold up only those in their lane, so each outside party and source of floods has one. */
+  lane?: string;
 }
 
 export interface Attempt {

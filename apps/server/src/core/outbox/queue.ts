@@ -1,8 +1,9 @@
-import { and, eq, isNull, lt, lte, min, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, lte, min, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Db } from '../db/database';
 import { increment } from '../db/expressions';
+import { insertJsonRows } from '../db/jsonRows';
 import { prepared, type Slots } from '../db/prepared';
 import { outbox } from '../db/schema';
 
@@ -13,12 +14,37 @@ export const CLAIM_SIZE = 16;
 // Leases follow the database's clock, which every process shares.
 const leaseEnd = sql`now() + interval '15 seconds'`;
 
-export const insertJob = prepared((db, $: Slots<Omit<Job, 'id' | 'attempts' | 'leasedUntil'>>) => {
-  const { kind, payload, lane, line, runAt, createdAt } = $;
-  return db.insert(outbox).values({ kind, payload, lane, line, runAt, createdAt });
-});
+export type NewJob = Omit<Job, 'id' | 'attempts' | 'leasedUntil'>;
 
-export const claimJobs = prepared((db, $: Slots<{ now: string; fullLanes: string[] }>) => {
+export function insertJobs(jobsAsJson: SQL): SQL {
+  return insertJsonRows(
+    outbox,
+    ['kind', 'payload', 'lane', 'line', 'runAt', 'createdAt'],
+    jobsAsJson,
+  );
+}
+
+/** Steps through the index from each lane's earliest job to the next lane's, past any backlog. */
+export const selectDueLanes = prepared((db, $: Slots<{ now: string }>) =>
+  db
+    .select({ lane: sql<string>`lane` })
+    .from(
+      sql`(
+        with recursive earliest (lane, run_at) as (
+          select '', null::timestamptz
+          union all
+          select next.* from earliest, lateral (
+            select lane, run_at from ${outbox} where lane > earliest.lane
+            order by lane, run_at limit 1
+          ) as next
+        )
+        table earliest
+      ) as lanes`,
+    )
+    .where(sql`run_at <= ${$.now}`),
+);
+
+export const claimJobs = prepared((db, $: Slots<{ now: string; lane: string }>) => {
   const queued = alias(outbox, 'queued');
   const headOfLine = db
     .select({ id: min(queued.id) })
@@ -29,9 +55,9 @@ export const claimJobs = prepared((db, $: Slots<{ now: string; fullLanes: string
     .from(outbox)
     .where(
       and(
+        eq(outbox.lane, $.lane),
         lte(outbox.runAt, $.now),
         or(isNull(outbox.leasedUntil), lt(outbox.leasedUntil, sql`now()`)),
-        sql`${outbox.lane} <> all(${$.fullLanes})`,
         or(isNull(outbox.line), eq(outbox.id, headOfLine)),
       ),
     )

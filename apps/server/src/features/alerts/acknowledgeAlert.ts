@@ -33,7 +33,7 @@ export async function settleAlert(change: Change, id: string): Promise<Alert | u
 export function acknowledgeAlert(staff: Staff, id: string): Promise<Alert> {
   return Change.apply(staff, async (change) => {
     const alert = await settleAlert(change, id);
-    if (alert) await change.record('alert.acknowledged', { ...alert, name: alert.title });
+    if (alert) change.record('alert.acknowledged', { ...alert, name: alert.title });
     return (
       alert ?? found(await change.tx.select(alertColumns).from(alerts).where(eq(alerts.id, id)))
     );

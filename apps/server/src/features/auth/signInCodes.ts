@@ -26,7 +26,9 @@ export async function requestCode(
 ): Promise<void> {
   await services.rates.spend('signInCallsFromNetwork', network);
   await services.rates.spend('codesForAddress', email);
-  await Change.apply({ services }, (change) => change.enqueue(codeJob, { email }, { line: email }));
+  await Change.apply({ services }, async (change) =>
+    change.enqueue(codeJob, { email }, { line: email }),
+  );
 }
 
 /** The code is made as it is mailed, so it is never stored in the clear. */

@@ -67,7 +67,7 @@ export function createItem(staff: Staff, { photoUrl, ...input }: ItemInput): Pro
       updatedAt: now,
     };
     const row = found(await change.tx.insert(catalogItems).values(values).returning());
-    await change.record('catalog_item.created', row);
+    change.record('catalog_item.created', row);
     return toItem(staff, row);
   });
 }
@@ -90,9 +90,9 @@ export function updateItem(
       .where(eq(catalogItems.id, id));
 
     const { available, ...otherEdits } = edits;
-    if (Object.keys(otherEdits).length > 0) await change.record('catalog_item.updated', row);
+    if (Object.keys(otherEdits).length > 0) change.record('catalog_item.updated', row);
     if (available !== undefined) {
-      await change.record(`catalog_item.marked_${available ? 'available' : 'unavailable'}`, row);
+      change.record(`catalog_item.marked_${available ? 'available' : 'unavailable'}`, row);
     }
     return toItem(staff, row);
   });
@@ -113,6 +113,6 @@ export function deleteItem(staff: Staff, id: string): Promise<void> {
       throw new Refusal('in_open_order', `${reason} You can mark it unavailable instead.`);
     }
     await change.tx.delete(catalogItems).where(eq(catalogItems.id, id));
-    await change.record('catalog_item.deleted', item);
+    change.record('catalog_item.deleted', item);
   });
 }

@@ -44,7 +44,7 @@ export function createPartner(staff: Staff, input: PartnerInput): Promise<Partne
     const partner = found(
       await change.tx.insert(partners).values(values).returning(partnerColumns),
     );
-    await change.record('partner.created', partner);
+    change.record('partner.created', partner);
     return partner;
   });
 }
@@ -63,7 +63,7 @@ export function updatePartner(
       .update(partners)
       .set({ ...edits, searchText: searchTextOf(partner) })
       .where(eq(partners.id, id));
-    await change.record('partner.updated', partner);
+    change.record('partner.updated', partner);
     return partner;
   });
 }
@@ -71,6 +71,6 @@ export function updatePartner(
 export function deletePartner(staff: Staff, id: string): Promise<void> {
   return Change.apply(staff, async (change) => {
     const rows = await change.tx.delete(partners).where(eq(partners.id, id)).returning();
-    await change.record('partner.deleted', found(rows));
+    change.record('partner.deleted', found(rows));
   });
 }

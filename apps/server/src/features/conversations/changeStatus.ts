@@ -113,11 +113,11 @@ export async function changeStatus(
   change.emit(project.id, 'conversation:updated', conversation);
 
   if (entered('handoff') || entered('human')) {
-    await change.enqueue(reviewRingingJob, { conversationId: id });
+    change.enqueue(reviewRingingJob, { conversationId: id });
   }
   if (endedAlertId) await settleAlert(change, endedAlertId);
-  await change.record(action, asTarget(conversation), detail);
-  await tellPlatform(change, conversation, {
+  change.record(action, asTarget(conversation), detail);
+  tellPlatform(change, conversation, {
     type: 'conversation.status_changed',
     data: {
       conversationId: id,

@@ -1,9 +1,9 @@
 import type { ChannelKind, Conversation } from '@shopbell/contracts';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
 import type { Target } from '../../core/change';
 import type { Db } from '../../core/db/database';
-import { lookUp, nameOfUser } from '../../core/db/expressions';
+import { eqUnindexed, lookUp, nameOfUser } from '../../core/db/expressions';
 import { prepared, type Slots } from '../../core/db/prepared';
 import { channels, conversations } from '../../core/db/schema';
 import { found } from '../../core/http/refusals';
@@ -32,6 +32,16 @@ export interface LockedConversation {
   handoffAlertId: string | null;
   holdingLineId: string | null;
   unseenSince: string | null;
+}
+
+export type Customer = Pick<Conversation, 'projectId' | 'channelId' | 'customerHandle'>;
+
+export function isCustomer($: Slots<Customer>): SQL | undefined {
+  return and(
+    eq(conversations.channelId, $.channelId),
+    eq(conversations.customerHandle, $.customerHandle),
+    eqUnindexed(conversations.projectId, $.projectId),
+  );
 }
 
 const selectOne = prepared((db, $: Slots<{ id: string }>) =>

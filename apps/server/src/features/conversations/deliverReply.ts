@@ -18,8 +18,8 @@ const LONGEST_WAIT_MS = 10 * SECOND;
 const replyJob = defineJob<{ messageId: string }>('reply', 256);
 
 /** A chat's replies form a line of their own, which no other webhook can block. */
-export function queueReply(change: Change, chat: Conversation, messageId: string): Promise<void> {
-  return change.enqueue(replyJob, { messageId }, { line: chat.id, waitsOn: chat.projectId });
+export function queueReply(change: Change, chat: Conversation, messageId: string): void {
+  change.enqueue(replyJob, { messageId }, { line: chat.id, lane: chat.projectId });
 }
 
 const selectPending = prepared((db, $: Slots<{ messageId: string }>) => {

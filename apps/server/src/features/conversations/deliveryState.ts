@@ -59,7 +59,7 @@ export async function failReply(
 ): Promise<Message | undefined> {
   const message = await setDelivery(change, conversation, messageId, { ...failure, to: 'failed' });
   if (!message) return undefined;
-  await change.record('conversation.reply_failed', asTarget(conversation), failure.failureReason);
+  change.record('conversation.reply_failed', asTarget(conversation), failure.failureReason);
   await raiseAlert(change, await readProject(change.tx, conversation.projectId), {
     type: 'system',
     title: `A reply to ${conversation.customerName} failed`,

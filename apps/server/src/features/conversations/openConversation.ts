@@ -7,11 +7,12 @@ import { prepared, type Slots } from '../../core/db/prepared';
 import { channels, conversations, customerNames } from '../../core/db/schema';
 import { found, Refusal } from '../../core/http/refusals';
 import { fold } from '../../core/text/fold';
-import { isCustomer, type Customer } from './appendMessage';
 import {
   asTarget,
   conversationColumns,
+  isCustomer,
   lockedColumns,
+  type Customer,
   type LockedConversation,
 } from './conversationRecord';
 
@@ -67,7 +68,7 @@ async function start(
   if (!started) return found(await lockByCustomer(tx, customer));
 
   await storeName(tx, { conversationId: id, searchText: fold(customerName) });
-  await change.record('conversation.started', asTarget(started));
+  change.record('conversation.started', asTarget(started));
   change.count(customer.projectId, 'openChats', 1);
   const untouched = {
     newsVersion: 0,

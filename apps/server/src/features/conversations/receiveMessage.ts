@@ -6,13 +6,14 @@ import { SECOND, shift } from '../../core/clock';
 import type { ProjectRow } from '../../core/db/schema';
 import { Refusal } from '../../core/http/refusals';
 import { passAiGate } from './aiGate';
-import { appendMessage, type Customer, type NewMessage } from './appendMessage';
-import { reviewRingingJob, tellHolderJob } from './attentionJobs';
+import { appendMessage, type NewMessage } from './appendMessage';
+import { tellHolderJob } from './attentionJobs';
 import { changeStatus } from './changeStatus';
-import type { LockedConversation } from './conversationRecord';
+import type { Customer, LockedConversation } from './conversationRecord';
 import { causeInMessage, handOff, type HandoffCause } from './handOff';
 import { previewOf, selectRepeat } from './messageRecord';
 import { openConversation, renameCustomer } from './openConversation';
+import { restartRinging } from './restartRinging';
 
 const TIME_TO_SEE_MS = 2 * SECOND;
 
@@ -55,21 +56,17 @@ function toArrival(project: ProjectRow, incoming: IncomingMessage, now: string):
 async function respondToCustomer(
   change: Change,
   { project, message, cause }: Arrival,
-  { conversation: { id, status }, unseenSince }: LockedConversation,
+  { conversation: { id, status }, handoffAlertId, unseenSince }: LockedConversation,
 ): Promise<Conversation | undefined> {
   const preview = previewOf(message);
   if (status === 'handoff') {
-    await change.enqueue(reviewRingingJob, { conversationId: id, mayRestart: true });
+    await restartRinging(change, id, handoffAlertId);
     return undefined;
   }
   if (status === 'human') {
     const spell = { conversationId: id, unseenSince: unseenSince ?? message.arrivedAt };
     const runAt = shift(message.arrivedAt, TIME_TO_SEE_MS);
-    await change.enqueue(
-      tellHolderJob,
-      { ...spell, preview, beginsSpell: !unseenSince },
-      { runAt },
-    );
+    change.enqueue(tellHolderJob, { ...spell, preview, beginsSpell: !unseenSince }, { runAt });
     return undefined;
   }
   const reopen = { move: 'reopen', action: 'conversation.reopened' } as const;
@@ -95,7 +92,7 @@ async function receiveWithChanges(change: Change, arrival: Arrival): Promise<Rec
   if (customerName && customerName !== conversation.customerName) {
     await renameCustomer(change, conversation.id, customerName);
   }
-  const gate = { ...customer, statuses: [conversation.status] };
+  const gate = { customer, status: conversation.status };
   const stored = await appendMessage(change.tx, change, gate, message);
   if (!stored) throw new Error('A locked conversation turned a new message away.');
 
@@ -113,7 +110,11 @@ export async function receiveMessage(
 
   // Most messages join a chat that the AI has and change nothing else.
   if (!arrival.cause) {
-    const gate = { ...arrival.customer, customerName: arrival.customerName, statuses: [AI_TURN] };
+    const gate = {
+      customer: arrival.customer,
+      customerName: arrival.customerName,
+      status: AI_TURN,
+    };
     const stored = await appendMessage(db, realtime, gate, arrival.message);
     if (stored)
       return { conversation: stored.conversation, messageId: stored.message.id, isNew: true };

@@ -6,15 +6,14 @@ import { conversations, customerNames, messages } from '../../core/db/schema';
 import { contains, gramsOf, mayContain } from '../../core/text/search';
 import { conversationColumns } from './conversationRecord';
 import type { InboxView, ViewValues } from './inboxView';
+import { isCommon } from './isCommon';
 import { matchedLine } from './matchedLine';
 import { threadOrder } from './messageRecord';
 
 type Search = ViewValues & { needle: string };
 
-/** How many conversations the first look reads, for each row that the page needs. */
-const GLANCE_PER_ROW = 4;
-/** With more matches than this, reading on in order is quicker than sorting them all. */
-const MOST_CANDIDATES = 3000;
+/** With this many matches, the needle is common after all. */
+const MOST_CANDIDATES = 10_000;
 
 const selectCandidates = prepared((db, $: Slots<{ needle: string; grams: string }>) => {
   const matching = (table: typeof customerNames | typeof messages) =>
@@ -32,15 +31,14 @@ const selectCandidates = prepared((db, $: Slots<{ needle: string; grams: string 
     .from(hits);
 });
 
-/** Reads up to `reach` conversations of the view in order, and keeps those that match. */
+/** Reads the conversations of the view in order, and keeps those that match. */
 function walk(view: InboxView, amongCandidates: boolean) {
-  return prepared((db, $: Slots<Search & { reach: number | null; ids: string | null }>) => {
+  return prepared((db, $: Slots<Search & { ids?: string }>) => {
     const inOrder = db
       .select()
       .from(conversations)
       .where(and(view.where($), sql`${conversations.id} = any(${$.ids})`.if(amongCandidates)))
       .orderBy(...view.order.by)
-      .limit(sql.placeholder('reach'))
       // Under the table's own name, so that the usual columns read from it.
       .as('conversations');
     const newestMatch = db
@@ -76,14 +74,13 @@ export function searchIn(view: InboxView): Statement<Search, Conversation[]> {
 
   const findRows: Statement<Search, Conversation[]> = async (db, search) => {
     const { needle, rows } = search;
-    const glance = await walkAll(db, { ...search, reach: rows * GLANCE_PER_ROW, ids: null });
-    if (glance.length === rows) return glance;
+    if (await isCommon(db, needle, rows)) return walkAll(db, search);
 
     const [candidates] = await selectCandidates(db, { needle, grams: gramsOf(needle) });
     if (!candidates?.count) return [];
     return candidates.count < MOST_CANDIDATES
-      ? walkCandidates(db, { ...search, reach: null, ids: candidates.ids })
-      : walkAll(db, { ...search, reach: null, ids: null });
+      ? walkCandidates(db, { ...search, ids: candidates.ids })
+      : walkAll(db, search);
   };
 
   return async (db, search) => {

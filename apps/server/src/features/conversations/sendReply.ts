@@ -38,11 +38,11 @@ export function sendReply(
     if (isHeldBy(conversation, user.id)) {
       const now = change.now();
       const reply = { ...key, operator: user, text, attachment: null, sentAt: now, arrivedAt: now };
-      const gate = { ...conversation, statuses: [conversation.status] };
+      const gate = { customer: conversation, status: conversation.status };
       const stored = await appendMessage(change.tx, change, gate, reply);
       if (stored) {
         if (unseenSince) await markSeen(change.tx, conversationId, user.id, version);
-        await queueReply(change, conversation, stored.message.id);
+        queueReply(change, conversation, stored.message.id);
         return { record: stored.message, isNew: true };
       }
     }
@@ -78,8 +78,8 @@ export function retryReply(staff: Staff, conversationId: string, id: string): Pr
       channelMessageId: null,
     });
     if (!retried) return reply;
-    await queueReply(change, conversation, id);
-    await change.record('conversation.reply_retried', asTarget(conversation));
+    queueReply(change, conversation, id);
+    change.record('conversation.reply_retried', asTarget(conversation));
     return retried;
   });
 }

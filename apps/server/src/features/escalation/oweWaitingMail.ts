@@ -44,6 +44,6 @@ export async function oweWaitingMail(
   for (const { userId, requested, covered } of debts) {
     const hasJob = requested - covered > 1;
     const line = `${projectId}:${userId}`;
-    if (!hasJob) await change.enqueue(waitingMailJob, { projectId, userId }, { line });
+    if (!hasJob) change.enqueue(waitingMailJob, { projectId, userId }, { line });
   }
 }

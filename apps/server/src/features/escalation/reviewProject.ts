@@ -21,10 +21,14 @@ export const reviewProject = handleJob(reviewProjectJob, (services, { projectId,
       .from(conversations)
       .where(and(eq(conversations.projectId, projectId), needsSomeone));
     for (const { conversationId, unseenSince } of chats) {
-      await change.enqueue(reviewRingingJob, { conversationId, mayRestart: isRestored });
+      change.enqueue(
+        reviewRingingJob,
+        { conversationId, mayRestart: isRestored },
+        { lane: projectId },
+      );
       if (isRestored && unseenSince) {
         const countedFrom = change.now();
-        await change.enqueue(nudgeHolderJob, { conversationId, unseenSince, countedFrom });
+        change.enqueue(nudgeHolderJob, { conversationId, unseenSince, countedFrom });
       }
     }
   }),

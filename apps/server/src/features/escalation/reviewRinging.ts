@@ -87,7 +87,7 @@ async function keepRinging(
   const reviewAt = nextReviewAt(step.ladder, situation);
   await saveLadder(tx, { ...step.ladder, conversationId, alertId, reviewAt });
   if (reviewAt && reviewAt !== stored?.reviewAt) {
-    await change.enqueue(reviewRingingJob, { conversationId }, { runAt: reviewAt });
+    change.enqueue(reviewRingingJob, { conversationId }, { runAt: reviewAt, lane: 'reminders' });
   }
 }
 

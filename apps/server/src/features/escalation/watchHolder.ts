@@ -61,7 +61,7 @@ export const watchHolder: JobHandler[] = [
   whileUnseen(tellHolderJob, async (held, { preview, beginsSpell, ...spell }) => {
     await pushToHolder(held, held.chat.customerName, preview);
     const nudgeTime = intervalsAfter(spell.unseenSince, 1, held.project);
-    if (beginsSpell) await held.change.enqueue(nudgeHolderJob, spell, nudgeTime);
+    if (beginsSpell) held.change.enqueue(nudgeHolderJob, spell, nudgeTime);
   }),
 
   whileUnseen(nudgeHolderJob, async (held, { countedFrom, ...spell }) => {
@@ -70,7 +70,7 @@ export const watchHolder: JobHandler[] = [
     await pushToHolder(held, `${chat.customerName} is waiting for you`, words);
     const start = countedFrom ?? spell.unseenSince;
     const releaseTime = intervalsAfter(start, INTERVALS_UNTIL_RELEASE, project);
-    await change.enqueue(releaseChatJob, spell, releaseTime);
+    change.enqueue(releaseChatJob, spell, releaseTime);
   }),
 
   whileUnseen(releaseChatJob, ({ change, project, chat }) => {

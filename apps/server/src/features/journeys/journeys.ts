@@ -34,7 +34,7 @@ export function registerJourney(
       .onConflictDoNothing()
       .returning();
     if (added) {
-      await change.record('journey.registered', added);
+      change.record('journey.registered', added);
       return { record: added, isNew: true };
     }
 
@@ -43,7 +43,7 @@ export function registerJourney(
     const journey = { ...before, ...wording };
     if (differences(before, wording)) {
       await tx.update(journeys).set(wording).where(hasKey);
-      await change.record('journey.updated', journey);
+      change.record('journey.updated', journey);
     }
     return { record: journey, isNew: false };
   });
@@ -55,8 +55,8 @@ export function toggleJourney(staff: Staff, id: string, enabled: boolean): Promi
     if (before.enabled === enabled) return before;
     const journey = { ...before, enabled };
     await change.tx.update(journeys).set({ enabled }).where(eq(journeys.id, id));
-    await change.record(enabled ? 'journey.enabled' : 'journey.disabled', journey);
-    await tellPlatform(change, journey, { type: 'journey.toggled', data: journey });
+    change.record(enabled ? 'journey.enabled' : 'journey.disabled', journey);
+    tellPlatform(change, journey, { type: 'journey.toggled', data: journey });
     return journey;
   });
 }

@@ -30,7 +30,7 @@ function changeAccess<Result>(
 
 async function promote(change: Change, member: Member): Promise<Member> {
   await editAccount(change.tx, member.userId, { isSuperAdmin: true });
-  await change.record('member.promoted', asTarget(member));
+  change.record('member.promoted', asTarget(member));
   return { ...member, role: 'super_admin' };
 }
 
@@ -44,7 +44,7 @@ async function demote(change: Change, member: Member): Promise<Member> {
     );
   }
   await editAccount(change.tx, member.userId, { isSuperAdmin: false });
-  await change.record('member.demoted', asTarget(member));
+  change.record('member.demoted', asTarget(member));
   return { ...member, role: 'operator' };
 }
 
@@ -59,8 +59,8 @@ export async function inviteMember(
     const isNew = await addMembership(change, project.id, userId);
     const member = await lockMember(change.tx, project.id, userId);
     if (isNew) {
-      await change.record('member.invited', asTarget(member));
-      await change.enqueue(invitationJob, { projectId: project.id, userId, from: user.shownName });
+      change.record('member.invited', asTarget(member));
+      change.enqueue(invitationJob, { projectId: project.id, userId, from: user.shownName });
     }
     await change.recheckAccessOf(userId);
     // An invitation only ever adds, so it never demotes.
@@ -88,7 +88,7 @@ export function removeMember(staff: Staff, userId: string): Promise<void> {
     const member = await lockMember(change.tx, staff.project.id, userId);
     if (member.role === 'super_admin') await demote(change, member);
     await dropMembership(change, staff.project.id, userId);
-    await change.record('member.removed', asTarget(member));
+    change.record('member.removed', asTarget(member));
     await releaseChatsOf(change, userId);
     await change.recheckAccessOf(userId);
   });

@@ -68,7 +68,7 @@ export async function sendPush(
       const push = { receiptId, sound, ...content };
       change.afterCommit(() => change.services.realtime.push(device, push));
     } else {
-      await queueWebPush(change, device, receiptId);
+      queueWebPush(change, device, receiptId);
     }
   }
   return receiptIds;

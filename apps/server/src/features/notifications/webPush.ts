@@ -24,9 +24,9 @@ export async function readWebPushKeys(db: Db): Promise<{ publicKey: string; priv
 }
 
 /** A device's pushes keep their order, so a withdrawal never overtakes what it withdraws. */
-export function queueWebPush(change: Change, device: Recipient, receiptId: string): Promise<void> {
+export function queueWebPush(change: Change, device: Recipient, receiptId: string): void {
   const { host } = new URL(readSubscription(device.pushToken).endpoint);
-  return change.enqueue(webPushJob, { receiptId }, { line: device.id, waitsOn: host });
+  change.enqueue(webPushJob, { receiptId }, { line: device.id, lane: host });
 }
 
 async function postEncrypted(

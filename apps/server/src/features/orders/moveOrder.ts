@@ -32,13 +32,19 @@ function moveOrder(
       .update(orders)
       .set({ status, cancelReason, updatedAt: change.now(), version: before.version + 1 })
       .where(eq(orders.id, id));
-    await change.record(`order.${status}`, asTarget(before), cancelReason);
+    const { actorId, actorName, at } = change.record(
+      `order.${status}`,
+      asTarget(before),
+      cancelReason,
+    );
     if (before.status === 'new') await settleAlert(change, before.alertId);
     if (!openOrderStatuses.includes(status)) change.count(before.projectId, 'openOrders', -1);
 
     const order = await readOrder(change.tx, id);
+    // This step's own entry is stored only as the change ends.
+    order.timeline.push({ status, actorId, actorName, at });
     change.emit(order.projectId, 'order:updated', order);
-    await tellPlatform(change, order, { type: 'order.status_changed', data: order });
+    tellPlatform(change, order, { type: 'order.status_changed', data: order });
     return order;
   });
 }

@@ -68,7 +68,7 @@ export function placeOrder(
       .insert(orderItems)
       .values(lines.map((line) => ({ id: newId(), orderId: order.id, ...line })));
 
-    await change.record('order.created', asTarget(order), `${order.total} ${currency}`);
+    change.record('order.created', asTarget(order), `${order.total} ${currency}`);
     await raiseAlert(change, caller.project, {
       id: order.alertId,
       type: 'new_order',

@@ -25,7 +25,7 @@ export function createChannel(staff: Staff, input: ChannelInput): Promise<Channe
     const fresh = { id: newId(), projectId: staff.project.id, createdAt: change.now() };
     const channel = { ...fresh, connected: true, ...input };
     await change.tx.insert(channels).values(channel);
-    await change.record('channel.created', { ...channel, name: channel.label });
+    change.record('channel.created', { ...channel, name: channel.label });
     return channel;
   });
 }
@@ -43,10 +43,10 @@ export function updateChannel(
 
     const channel = { ...before, ...edits };
     const target = { ...channel, name: channel.label };
-    if (edits.kind ?? edits.label) await change.record('channel.updated', target);
-    if (edits.connected === true) await change.record('channel.connected', target);
+    if (edits.kind ?? edits.label) change.record('channel.updated', target);
+    if (edits.connected === true) change.record('channel.connected', target);
     if (edits.connected === false) {
-      await change.record('channel.disconnected', target);
+      change.record('channel.disconnected', target);
       await raiseAlert(change, caller.project, {
         type: 'system',
         title: `${channel.label} is disconnected`,

@@ -25,7 +25,7 @@ export function replaceApiKey(staff: Staff): Promise<{ apiKey: string }> {
       .insert(apiKeys)
       .values({ projectId: staff.project.id, ...key })
       .onConflictDoUpdate({ target: apiKeys.projectId, set: key });
-    await change.record('project.key_created', staff.project);
+    change.record('project.key_created', staff.project);
     return { apiKey };
   });
 }

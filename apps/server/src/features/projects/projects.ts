@@ -57,7 +57,7 @@ export function createProject(
       await change.tx.insert(projects).values(values).returning(projectColumns),
     );
     await addMembership(change, project.id, caller.user.id);
-    await change.record('project.created', project);
+    change.record('project.created', project);
     return project;
   });
 }
@@ -71,8 +71,8 @@ export async function setProjectStatus(staff: Staff, to: Project['status']): Pro
       .where(sql`${id} = ${staff.project.id} and ${status} <> ${to}`)
       .returning(projectColumns);
     if (!project) return undefined;
-    await change.record(isRestored ? 'project.restored' : 'project.archived', project);
-    await change.enqueue(reviewProjectJob, { projectId: project.id, isRestored });
+    change.record(isRestored ? 'project.restored' : 'project.archived', project);
+    change.enqueue(reviewProjectJob, { projectId: project.id, isRestored });
     return project;
   });
   return changed ?? showProject(staff);

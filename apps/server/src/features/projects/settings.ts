@@ -9,6 +9,8 @@ import { differences } from '../../core/differences';
 import { found } from '../../core/http/refusals';
 import { reviewProjectJob } from '../conversations/attentionJobs';
 
+const RINGING_SETTINGS = ['businessHours', 'timezone', 'remindAfterSeconds'] as const;
+
 export function settingsOf({ id, status, createdAt, ...settings }: ProjectRow): ProjectSettings {
   return { projectId: id, ...settings };
 }
@@ -24,9 +26,11 @@ export async function updateSettings(
   return Change.apply(staff, async (change) => {
     const isThis = eq(projects.id, staff.project.id);
     const project = found(await change.tx.update(projects).set(edits).where(isThis).returning());
-    await change.record('project.settings_updated', project);
+    change.record('project.settings_updated', project);
     // New hours or a new interval also apply to the customers who are already waiting.
-    await change.enqueue(reviewProjectJob, { projectId: project.id });
+    if (RINGING_SETTINGS.some((name) => name in edits)) {
+      change.enqueue(reviewProjectJob, { projectId: project.id });
+    }
     return settingsOf(project);
   });
 }

@@ -24,7 +24,7 @@ export async function setWebhook(staff: Staff, url: string): Promise<Webhook> {
       .insert(webhooks)
       .values({ projectId: project.id, ...webhook })
       .onConflictDoUpdate({ target: webhooks.projectId, set: { ...webhook, lastDelivery: null } });
-    await change.record('project.webhook_set', project);
+    change.record('project.webhook_set', project);
     return webhook;
   });
 }

@@ -18,10 +18,10 @@ export function tellPlatform(
   change: Change,
   record: { id: string; projectId: string },
   event: WebhookEvent,
-): Promise<void> {
+): void {
   const { id, projectId } = record;
   const payload = { projectId, webhookId: newId(), event };
-  return change.enqueue(webhookJob, payload, { line: id, waitsOn: projectId });
+  change.enqueue(webhookJob, payload, { line: id, lane: projectId });
 }
 
 export const deliverWebhook = handleJob(webhookJob, async (services, payload, attempt) => {

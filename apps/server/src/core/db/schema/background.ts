@@ -17,7 +17,7 @@ export const outbox = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index('outbox_due').on(table.runAt, table.id),
+    index('outbox_due').on(table.lane, table.runAt, table.id),
     index('outbox_lines')
       .on(table.line, table.id)
       .where(sql`line is not null`),

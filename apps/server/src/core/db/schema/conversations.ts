@@ -49,20 +49,23 @@ export const conversations = pgTable(
     const newest = [table.lastMessageAt, table.id] as const;
     return [
       unique('conversations_customer').on(table.channelId, table.customerHandle),
-      index('inbox_all').on(table.projectId, ...newest),
-      index('inbox_channel').on(table.channelId, ...newest),
-      index('inbox_open')
-        .on(table.projectId, ...newest)
-        .where(sql`status <> 'closed'`),
-      index('inbox_closed')
-        .on(table.projectId, ...newest)
-        .where(sql`status = 'closed'`),
-      index('inbox_mine')
-        .on(table.assigneeId, table.projectId, ...newest)
-        .where(sql`status = 'human'`),
-      index('inbox_handoff')
-        .on(table.projectId, table.handoffAt, table.id)
-        .where(sql`status = 'handoff'`),
+      ...Object.entries({ inbox: table.projectId, channel: table.channelId }).flatMap(
+        ([name, scope]) => [
+          index(`${name}_all`).on(scope, ...newest),
+          index(`${name}_open`)
+            .on(scope, ...newest)
+            .where(sql`status <> 'closed'`),
+          index(`${name}_closed`)
+            .on(scope, ...newest)
+            .where(sql`status = 'closed'`),
+          index(`${name}_mine`)
+            .on(table.assigneeId, scope, ...newest)
+            .where(sql`status = 'human'`),
+          index(`${name}_handoff`)
+            .on(scope, table.handoffAt, table.id)
+            .where(sql`status = 'handoff'`),
+        ],
+      ),
     ];
   },
 );
