@@ -23,6 +23,23 @@ const gzipAssets: Plugin = {
   },
 };
 
+/** A browser compiles a classic script as the service worker stores it, but a module only when run. */
+const classicScript: Plugin = {
+  name: 'classic-script',
+  apply: 'build',
+  config: () => ({
+    build: {
+      cssCodeSplit: false,
+      modulePreload: false,
+      rolldownOptions: {
+        output: { format: 'iife' },
+        transform: { define: { 'import.meta': '{}' } },
+      },
+    },
+  }),
+  transformIndexHtml: (html) => html.replace('type="module" crossorigin', 'defer'),
+};
+
 export default defineConfig(({ command }) => ({
   root: join(import.meta.dirname, 'web'),
   base: '/app/',
@@ -37,6 +54,7 @@ export default defineConfig(({ command }) => ({
   build: { outDir, emptyOutDir: true, chunkSizeWarningLimit: 1500 },
   plugins: [
     react(),
+    classicScript,
     gzipAssets,
     VitePWA({
       strategies: 'injectManifest',

@@ -1,5 +1,3 @@
-import { startRuntime } from '../src/runtime';
-import { browserCapabilities } from './browserCapabilities';
-import { mountApp } from './mountApp';
-
-mountApp(startRuntime(browserCapabilities()));
+// react-native-web catches an exception as it loads. With the bundle's top level still on the stack,
+// a browser that is being inspected would parse the whole bundle again to describe that exception.
+void import('./start');

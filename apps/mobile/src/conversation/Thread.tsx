@@ -5,9 +5,8 @@ import {
   type Message,
 } from '@shopbell/contracts';
 import { IconButton, ScrollBody, space, Text } from '@shopbell/design';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { describeInThread } from '../activity/sentences';
 import { Pending } from '../common/Pending';
@@ -24,15 +23,10 @@ interface ThreadProps {
   messages: List<Message>;
 }
 
-const ANCHOR = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
 const NEAR_END = 80;
+const ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
 
 const keyOf = ({ key }: ThreadItem): string => key;
-const kindOf = ({ kind }: ThreadItem): string => kind;
 
 function Note({ children }: { children: string }): ReactElement {
   return (
@@ -58,20 +52,23 @@ function useThreadItems(id: string, { items: messages, query }: List<Message>): 
   useEffect(() => messages.forEach(({ clientId }) => queue.drop(clientId)), [messages, queue]);
   return useMemo(() => {
     const unsent = replies.filter(({ conversationId }) => conversationId === id);
-    return threadItems({ messages, events, unsent, hasOlderMessages });
+    return threadItems({ messages, events, unsent, hasOlderMessages }).reverse();
   }, [events, hasOlderMessages, id, messages, replies]);
 }
 
 export function Thread({ conversation, messages }: ThreadProps): ReactElement {
   const { id, assigneeId, handoffMatch } = conversation;
   const items = useThreadItems(id, messages);
-  const list = useRef<FlashListRef<ThreadItem>>(null);
+  const list = useRef<FlatList<ThreadItem>>(null);
   const [isAtEnd, setAtEnd] = useState(true);
   useSeen(conversation, messages.items, isAtEnd);
 
-  const showEnd = useCallback(() => void list.current?.scrollToEnd({ animated: false }), []);
-  const last = items[items.length - 1];
-  const justWritten = last?.kind === 'unsent' && last.key;
+  const showEnd = useCallback(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [],
+  );
+  const [newest] = items;
+  const justWritten = newest?.kind === 'unsent' && newest.key;
   useEffect(() => {
     if (justWritten) showEnd();
   }, [justWritten, showEnd]);
@@ -86,10 +83,6 @@ export function Thread({ conversation, messages }: ThreadProps): ReactElement {
     [assigneeId, handoffMatch],
   );
 
-  function trackEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    setAtEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END);
-  }
-
   if (!messages.query.data && !justWritten) {
     return (
       <ScrollBody>
@@ -98,9 +91,10 @@ export function Thread({ conversation, messages }: ThreadProps): ReactElement {
     );
   }
   return (
-    // The keyboard or a growing reply box must not push the newest message out of view.
-    <View style={styles.thread} onLayout={() => isAtEnd && showEnd()}>
-      <FlashList
+    // Inverted, it opens at its end in one pass, and neither older pages nor the keyboard move it.
+    <View style={styles.thread}>
+      <FlatList
+        inverted
         ref={list}
         role="log"
         aria-label="Messages"
@@ -108,12 +102,13 @@ export function Thread({ conversation, messages }: ThreadProps): ReactElement {
         data={items}
         renderItem={renderItem}
         keyExtractor={keyOf}
-        getItemType={kindOf}
+        initialNumToRender={8}
+        windowSize={7}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={ANCHOR}
-        onStartReached={messages.loadMore}
-        onScroll={({ nativeEvent }) => trackEnd(nativeEvent)}
+        onEndReached={messages.loadMore}
+        onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y < NEAR_END)}
       />
       {!isAtEnd && (
         <View style={styles.toEnd}>

@@ -44,7 +44,7 @@ export const screenPaths = {
   SigningOut: '',
   Projects: 'projects',
   NewProject: 'projects/new',
-  Project: { path: 'projects/:projectId', initialRouteName: 'Tabs', screens: projectPaths },
+  Project: { path: 'projects/:projectId', screens: projectPaths },
 } as PathConfigMap<RootRoutes>;
 
 const tabBeneath: Partial<Record<string, string>> = { Conversation: 'Inbox', Order: 'Orders' };
@@ -57,9 +57,12 @@ export function stateOfPath(
   const state = getStateFromPath(path, config);
   // The bare address is where signing out ends, and it opens wherever the user last was.
   if (state?.routes[0]?.name === 'SigningOut') return undefined;
-  const [tabs, opened] = state?.routes[0]?.state?.routes ?? [];
-  const name = opened && tabBeneath[opened.name];
-  if (tabs && name) tabs.state = { routes: [{ name }] };
+  const project = state?.routes[0];
+  const opened = project?.state?.routes[0];
+  if (opened && opened.name !== 'Tabs') {
+    const tab = { name: tabBeneath[opened.name] ?? 'Overview' };
+    project.state = { index: 1, routes: [{ name: 'Tabs', state: { routes: [tab] } }, opened] };
+  }
   return state;
 }
 

@@ -1,6 +1,7 @@
 import {
   endpoints,
   toCall,
+  type Call,
   type Endpoint,
   type Page,
   type RequestOf,
@@ -39,20 +40,26 @@ interface RecordOptions<Record> {
   queryFn(): Promise<Record>;
 }
 
+/** Starting a request takes a moment, so a screen first draws what it has cached. */
+async function read<Answer>({ credentials }: Account, call: Call): Promise<Answer> {
+  await new Promise<void>((resume) => setTimeout(resume));
+  return send(credentials, call) as Promise<Answer>;
+}
+
 export function recordOptions<E extends Endpoint>(
-  { credentials }: Pick<Account, 'credentials'>,
+  account: Account,
   projectId: string | null,
   endpoint: E,
   request: RequestOf<E>,
 ): RecordOptions<ResponseOf<E>> {
   return {
     queryKey: keyOf(projectId, endpoint, request),
-    queryFn: () => send(credentials, toCall(endpoint, request)) as Promise<ResponseOf<E>>,
+    queryFn: () => read(account, toCall(endpoint, request)),
   };
 }
 
 function listOptions<Item>(
-  { credentials }: Account,
+  account: Account,
   projectId: string | null,
   endpoint: Endpoint,
   request: { query?: object },
@@ -61,7 +68,7 @@ function listOptions<Item>(
     queryKey: keyOf(projectId, endpoint, request),
     queryFn({ pageParam: cursor }: { pageParam: string }) {
       const call = toCall(endpoint, { ...request, query: { ...request.query, cursor } });
-      return send(credentials, call) as Promise<Page<Item>>;
+      return read<Page<Item>>(account, call);
     },
     initialPageParam: '',
     getNextPageParam: (page: Page<Item>) => page.nextCursor,
