@@ -14,12 +14,11 @@ import { projectRoutes } from './serverData';
 
 interface CustomerWindowProps {
   project: ProjectView;
-  onChatStarted(): void;
 }
 
 const customerOptions = customerNames.map((name) => ({ value: name, label: name }));
 
-export function CustomerWindow({ project, onChatStarted }: CustomerWindowProps): ReactElement {
+export function CustomerWindow({ project }: CustomerWindowProps): ReactElement {
   const styles = useStyles();
   const { persona, channel } = useCasting(project.channels);
   const lines = linesOf(project.lines, persona.name, channel.id);
@@ -37,7 +36,6 @@ export function CustomerWindow({ project, onChatStarted }: CustomerWindowProps):
 
   async function send(text: string): Promise<void> {
     await projectRoutes.messages.$post({ param: { id: project.id }, json: { ...persona, text } });
-    if (lines.length === 0) onChatStarted();
   }
 
   return (

@@ -40,15 +40,9 @@ export function Playground(): ReactElement {
   const project = isGone ? undefined : view.data;
   const problem = useMails().error ?? (isGone ? null : view.error);
 
-  // No socket event tells the app of a new channel, key, journey or member.
-  const refreshPhones = (): void => phones.forEach((phone) => phone.control()?.refresh());
   const panes = {
-    customer: project ? (
-      <CustomerWindow project={project} onChatStarted={refreshPhones} />
-    ) : (
-      <FirstSteps phone={first} />
-    ),
-    tools: <Tools phone={first} project={project} onUsed={refreshPhones} />,
+    customer: project ? <CustomerWindow project={project} /> : <FirstSteps phone={first} />,
+    tools: <Tools phone={first} project={project} />,
     mailbox: <MailboxCard />,
   };
 

@@ -68,14 +68,11 @@ function useTools(project: ProjectView | undefined): Tool[] {
 interface ToolsProps {
   phone: Phone;
   project: ProjectView | undefined;
-  onUsed(): void;
 }
 
-export function Tools({ phone, project, onUsed }: ToolsProps): ReactElement {
+export function Tools({ phone, project }: ToolsProps): ReactElement {
   const bakery = useSampleBakery(phone);
-  const task = useTask(
-    async (tool: Tool) => project && tool.apply({ id: project.id }).finally(onUsed),
-  );
+  const task = useTask(async (tool: Tool) => project && tool.apply({ id: project.id }));
   return (
     <Panel title="Things to try">
       <Column gap="xs">

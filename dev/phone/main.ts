@@ -45,5 +45,4 @@ window.remoteControl = {
   setOnline: network.setOnline,
   tap: tray.tap,
   openProject: (id) => location.replace(`${home}projects/${id}/overview`),
-  refresh: () => void account()?.queryClient.invalidateQueries(),
 };

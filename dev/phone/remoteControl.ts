@@ -17,8 +17,6 @@ export interface RemoteControl {
   setOnline(isOnline: boolean): void;
   tap(tap: Tap): void;
   openProject(id: string): void;
-  /** What pulling down on every list would do. */
-  refresh(): void;
 }
 
 declare global {
