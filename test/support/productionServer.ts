@@ -64,7 +64,10 @@ export async function startProductionServer(extraEnv = {}) {
   });
   for (const cleanup of [database.drop, smtp.stop, () => world.process.stop()])
     world.onEnd(cleanup);
-  await world.process.ready();
+  await world.process.ready().catch(async (error: unknown) => {
+    await world.end();
+    throw error;
+  });
   return world;
 }
 
