@@ -126,7 +126,7 @@ CREATE TABLE "conversations" (
 	"handoff_alert_id" uuid,
 	"holding_line_id" text,
 	"unseen_since" timestamp (3) with time zone,
-	CONSTRAINT "conversations_customer" UNIQUE("channel_id","customer_handle")
+	CONSTRAINT "conversations_customer" UNIQUE("customer_handle","channel_id")
 );
 --> statement-breakpoint
 CREATE TABLE "customer_names" (

@@ -18,6 +18,7 @@ import { StartupError, type Settings } from './core/settings';
 import { startSweeping } from './core/sweeper';
 import { allJobHandlers, allRoutes, allSweeps } from './features';
 import type { SignInPolicy } from './features/auth/signInPolicy';
+import { startRinging } from './features/escalation/reviewRinging';
 import { missedPushes } from './features/notifications/receipts';
 
 /** Everything that differs between production, development and tests. */
@@ -49,6 +50,7 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const services: Services = {
     ...{ settings, clock, log, mailer, db, transaction, rates, realtime },
     outbound: new Outbound(settings.allowedPrivateHosts),
+    startRinging,
     announceCounts: createCountsAnnouncer(db, realtime, log),
     wakeOutbox: (lane) => worker.wake(lane),
   };

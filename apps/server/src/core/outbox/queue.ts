@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt, lte, min, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lt, lte, min, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Db } from '../db/database';
@@ -78,9 +78,23 @@ const isClaim = ($: Slots<Claim>) => and(eq(outbox.id, $.id), eq(outbox.attempts
 
 export const finishJob = prepared((db, $: Slots<Claim>) => db.delete(outbox).where(isClaim($)));
 
-export const postponeJob = prepared((db, $: Slots<Claim & { retryAt: string }>) =>
-  db.update(outbox).set({ runAt: $.retryAt, leasedUntil: null }).where(isClaim($)),
-);
+/** The jobs in line behind it wait as long, or every claim until then would have to read past them. */
+export const postponeJob = prepared((db, $: Slots<Claim & { retryAt: string }>) => {
+  const postponed = db
+    .$with('postponed')
+    .as(
+      db
+        .update(outbox)
+        .set({ runAt: $.retryAt, leasedUntil: null })
+        .where(isClaim($))
+        .returning({ line: outbox.line }),
+    );
+  return db
+    .with(postponed)
+    .update(outbox)
+    .set({ runAt: sql`greatest(${outbox.runAt}, ${$.retryAt})` })
+    .where(and(eq(outbox.line, db.select().from(postponed)), ne(outbox.id, $.id)));
+});
 
 export async function renewLeases(db: Db, ids: number[]): Promise<void> {
   await db

@@ -112,7 +112,8 @@ export async function changeStatus(
   change.count(project.id, 'openHandoffs', entered('handoff'));
   change.emit(project.id, 'conversation:updated', conversation);
 
-  if (entered('handoff') || entered('human')) {
+  // A chat that comes from the AI is rung by `handOff` itself, once it has its alert.
+  if (move !== 'handOff' && (entered('handoff') || entered('human'))) {
     change.enqueue(reviewRingingJob, { conversationId: id });
   }
   if (endedAlertId) await settleAlert(change, endedAlertId);

@@ -38,8 +38,8 @@ export type Customer = Pick<Conversation, 'projectId' | 'channelId' | 'customerH
 
 export function isCustomer($: Slots<Customer>): SQL | undefined {
   return and(
-    eq(conversations.channelId, $.channelId),
     eq(conversations.customerHandle, $.customerHandle),
+    eqUnindexed(conversations.channelId, $.channelId),
     eqUnindexed(conversations.projectId, $.projectId),
   );
 }

@@ -61,14 +61,17 @@ export async function handOff(
   const handoff = { reason, match, alertId: newId() };
   const conversation = await changeStatus(change, project, id, { ...cause, handoff });
   if (!conversation) return undefined;
+  const detail = words ?? (await lastCustomerWords(change.tx, id)) ?? reason;
+  const alert = { id: handoff.alertId, detail };
   await raiseAlert(change, project, {
-    id: handoff.alertId,
+    ...alert,
     type: 'handoff',
     title: needsHuman(conversation),
-    detail: words ?? (await lastCustomerWords(change.tx, id)) ?? reason,
     targetType: 'conversation',
     targetId: id,
   });
+  if (cause.move === 'handOff')
+    await change.services.startRinging(change, project, conversation, alert);
   return conversation;
 }
 

@@ -4,7 +4,7 @@ import type { InProject } from '../../core/access/callers';
 import { Change } from '../../core/change';
 import { SECOND, shift } from '../../core/clock';
 import type { ProjectRow } from '../../core/db/schema';
-import { Refusal } from '../../core/http/refusals';
+import { found, Refusal } from '../../core/http/refusals';
 import { passAiGate } from './aiGate';
 import { appendMessage, type NewMessage } from './appendMessage';
 import { tellHolderJob } from './attentionJobs';
@@ -80,21 +80,22 @@ async function receiveWithChanges(change: Change, arrival: Arrival): Promise<Rec
   const { customer, customerName, message } = arrival;
   const locked = await openConversation(change, customer, customerName, message.sentAt);
   const { conversation } = locked;
-  const [repeat] = await selectRepeat(change.tx, { ...message, conversationId: conversation.id });
+  const findRepeat = () => selectRepeat(change.tx, { ...message, conversationId: conversation.id });
 
   if (message.sender === 'ai') {
     const holdingLineId = arrival.isHoldingLine ? message.senderKey : undefined;
+    const [repeat] = await findRepeat();
     const refusal = await passAiGate(change, locked, holdingLineId, repeat);
     if (refusal) return refusal;
   }
-  if (repeat) return { conversation, messageId: repeat.id, isNew: false };
-
   if (customerName && customerName !== conversation.customerName) {
-    await renameCustomer(change, conversation.id, customerName);
+    const [repeat] = await findRepeat();
+    if (!repeat) await renameCustomer(change, conversation.id, customerName);
   }
   const gate = { customer, status: conversation.status };
   const stored = await appendMessage(change.tx, change, gate, message);
-  if (!stored) throw new Error('A locked conversation turned a new message away.');
+  // Under the lock, only a repeat is turned away.
+  if (!stored) return { conversation, messageId: found(await findRepeat()).id, isNew: false };
 
   const moved = message.sender === 'customer' && (await respondToCustomer(change, arrival, locked));
   return { conversation: moved || stored.conversation, messageId: stored.message.id, isNew: true };

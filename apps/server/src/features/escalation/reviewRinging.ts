@@ -7,6 +7,7 @@ import { opensAt } from '../../core/hours';
 import { found } from '../../core/http/refusals';
 import { handleJob } from '../../core/outbox/jobs';
 import { readProject } from '../../core/readProject';
+import type { Services } from '../../core/services';
 import { reviveAlert } from '../alerts/acknowledgeAlert';
 import { reviewRingingJob } from '../conversations/attentionJobs';
 import { lockConversation } from '../conversations/conversationRecord';
@@ -19,6 +20,8 @@ import { chatPush } from './chatPush';
 import { deleteLadder, saveLadder, selectHandoff, selectReach } from './handoffState';
 import { CONFIRM_WITHIN_MS, isSpent, nextReviewAt, nextStep, type Ladder } from './ladder';
 import { oweWaitingMail } from './oweWaitingMail';
+
+type Handoff = Awaited<ReturnType<typeof selectHandoff>>[number];
 
 function whyItEnded({ status, assigneeName }: Conversation, project: ProjectRow): string {
   if (project.status === 'archived') return 'Project archived';
@@ -41,15 +44,16 @@ async function isConfirmed({ tx }: Change, alertId: string, ladder?: Ladder): Pr
   return (lastConfirmedAt ?? '') >= shift(ladder.confirmBy, -CONFIRM_WITHIN_MS);
 }
 
+/** Does what is due for a chat in handoff, which the change has locked. */
 async function keepRinging(
   change: Change,
   project: ProjectRow,
   chat: Conversation,
-  restartAskedAt: string | undefined,
+  handoff: Handoff,
+  restartAskedAt?: string,
 ): Promise<void> {
   const { tx } = change;
   const conversationId = chat.id;
-  const handoff = found(await selectHandoff(tx, { conversationId }));
   const { alertId, acknowledgedAt, ladder: stored } = handoff;
 
   const restarts =
@@ -91,13 +95,23 @@ async function keepRinging(
   }
 }
 
+export const startRinging: Services['startRinging'] = (change, project, chat, alert) =>
+  keepRinging(change, project, chat, {
+    alertId: alert.id,
+    words: alert.detail,
+    acknowledgedAt: null,
+    ladder: null,
+  });
+
 // Under the conversation's lock, so two reviews cannot both ring, nor one ring a chat just taken.
 export const reviewRinging = handleJob(reviewRingingJob, (services, review, { createdAt }) =>
   Change.apply({ services }, async (change) => {
     const { conversation } = await lockConversation(change.tx, review.conversationId);
     const project = await readProject(change.tx, conversation.projectId);
     if (conversation.status === 'handoff' && project.status === 'active') {
-      await keepRinging(change, project, conversation, review.mayRestart ? createdAt : undefined);
+      const handoff = found(await selectHandoff(change.tx, review));
+      const restartAskedAt = review.mayRestart ? createdAt : undefined;
+      await keepRinging(change, project, conversation, handoff, restartAskedAt);
     } else {
       await stopRinging(change, project, conversation);
     }

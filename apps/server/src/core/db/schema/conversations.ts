@@ -48,7 +48,7 @@ export const conversations = pgTable(
   (table) => {
     const newest = [table.lastMessageAt, table.id] as const;
     return [
-      unique('conversations_customer').on(table.channelId, table.customerHandle),
+      unique('conversations_customer').on(table.customerHandle, table.channelId),
       ...Object.entries({ inbox: table.projectId, channel: table.channelId }).flatMap(
         ([name, scope]) => [
           index(`${name}_all`).on(scope, ...newest),
