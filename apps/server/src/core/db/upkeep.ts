@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import { sql } from 'drizzle-orm';
 import type pg from 'pg';
 
@@ -6,7 +8,9 @@ import type { Services } from '../services';
 import { connect, dbOn } from './database';
 import { isDatabaseAway } from './failures';
 
-const LOOK_EVERY_MS = 3 * SECOND;
+const SHORTEST_REST_MS = 3 * SECOND;
+/** During a backup no vacuum can remove anything, and it must not be tried without a break. */
+const REST_PER_WORK = 5;
 
 type TableState = { name: string; columns: string; isCluttered: boolean };
 
@@ -37,7 +41,8 @@ function tidying({ name, columns, isCluttered }: TableState): string {
  */
 export function startUpkeep({ db, settings, log }: Services): () => Promise<void> {
   let client: pg.Client | undefined;
-  let looking: Promise<void> | undefined;
+  const stopping = new AbortController();
+  const { signal } = stopping;
 
   async function look(): Promise<void> {
     try {
@@ -47,19 +52,27 @@ export function startUpkeep({ db, settings, log }: Services): () => Promise<void
       client = await connect(settings.databaseUrl);
       const own = dbOn(client);
       await own.execute('set default_statistics_target = 20');
-      for (const table of rows) await own.execute(tidying(table));
+      for (const table of rows) if (!signal.aborted) await own.execute(tidying(table));
     } catch (err) {
       if (!isDatabaseAway(err)) log.warn({ err }, 'The tables could not be tidied');
     } finally {
       await client?.end();
-      client = looking = undefined;
+      client = undefined;
     }
   }
 
-  looking = look();
-  const timer = setInterval(() => void (looking ??= look()), LOOK_EVERY_MS);
+  async function keepLooking(): Promise<void> {
+    while (!signal.aborted) {
+      const start = performance.now();
+      await look();
+      const restMs = Math.max(SHORTEST_REST_MS, REST_PER_WORK * (performance.now() - start));
+      await pause(restMs, undefined, { signal }).catch(() => {});
+    }
+  }
+
+  const looking = keepLooking();
   return async () => {
-    clearInterval(timer);
+    stopping.abort();
     await client?.end();
     await looking;
   };
