@@ -87,3 +87,11 @@ test('an item keeps its photo through other edits, until it is taken off', async
   expect(await edit({ name: 'Spelt' })).toMatchObject({ photoUrl });
   expect(await edit({ photoUrl: null })).toMatchObject({ photoUrl: null });
 });
+
+test('someone removed from their last project cannot upload', async () => {
+  const shop = await world.openShop();
+  const sam = await shop.hire('Sam');
+  await shop.admin.api.members.remove({ id: shop.id, userId: sam.id });
+  const photo = await plainPicture(8, 8, 'white').png().toBuffer();
+  expect((await upload(world.url, sam, photo)).status).toBe(403);
+});

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { id as idField, limits } from '@shopbell/contracts';
+import { id as idField, limits, type User } from '@shopbell/contracts';
 import { and, eq, lt, notExists } from 'drizzle-orm';
 
 import { DAY, shift } from '../../core/clock';
 import type { Db } from '../../core/db/database';
-import { catalogItems, uploads } from '../../core/db/schema';
+import { catalogItems, memberships, uploads } from '../../core/db/schema';
 import { badField, found, Refusal } from '../../core/http/refusals';
 import type { Services } from '../../core/services';
 
@@ -45,6 +45,13 @@ async function toSmallJpeg(file: Buffer): Promise<Buffer> {
     .jpeg({ quality: 82 })
     .toBuffer()
     .catch(notAPhoto);
+}
+
+/** Someone who was removed from every project can still sign in, but has no catalog to add to. */
+export async function admitUploader({ db, rates }: Services, user: User): Promise<void> {
+  await rates.spend('uploads', user.id);
+  if (user.isSuperAdmin || (await db.$count(memberships, eq(memberships.userId, user.id)))) return;
+  throw new Refusal('forbidden', 'Join a project before uploading photos.');
 }
 
 export async function storePhoto(services: Services, file: Buffer): Promise<{ photoUrl: string }> {

@@ -4,7 +4,7 @@ import { readFile } from '../../core/http/input';
 import { created, route, type Route } from '../../core/http/route';
 import { createItem, deleteItem, listItems, readItem, updateItem } from './items';
 import { createPartner, deletePartner, listPartners, readPartner, updatePartner } from './partners';
-import { servePhoto, storePhoto } from './photos';
+import { admitUploader, servePhoto, storePhoto } from './photos';
 
 const { catalog, partners, uploads } = endpoints;
 
@@ -22,7 +22,7 @@ export const catalogRoutes: Route[] = [
   route(partners.remove, (staff, { params }) => deletePartner(staff, params.id)),
 
   route(uploads.create, async ({ services, user }, { http }) => {
-    await services.rates.spend('uploads', user.id);
+    await admitUploader(services, user);
     return created(storePhoto(services, await readFile(http)));
   }),
   route(uploads.get, ({ services }, { params }) => servePhoto(services, params.uploadId)),
