@@ -81,6 +81,13 @@ describe('search', () => {
     expect((await listAll(shop, { q: 'pavlova' }))[0].matchedLine).toMatch(/^….{30}.?avlova too$/);
   });
 
+  test('finds a word that is common only in old chats', async () => {
+    const busy = await world.openShop();
+    for (let n = 0; n < 300; n++) await busy.customerSays('Old', 'Stollen');
+    for (let n = 0; n < 40; n++) await busy.customerSays(`New ${n}`, 'Hi');
+    expect(await namesIn(busy, { q: 'stollen', limit: 1 })).toEqual(['Old']);
+  });
+
   test('finds exactly what reading every message would, at any page size', async () => {
     const busy = await world.openShop();
     const word = (maxLength) =>

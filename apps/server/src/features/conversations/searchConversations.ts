@@ -5,13 +5,15 @@ import { prepared, type Slots, type Statement } from '../../core/db/prepared';
 import { conversations, customerNames, messages } from '../../core/db/schema';
 import { contains, gramsOf, mayContain } from '../../core/text/search';
 import { conversationColumns } from './conversationRecord';
+import { estimateWalk } from './estimateWalk';
 import type { InboxView, ViewValues } from './inboxView';
-import { isCommon } from './isCommon';
 import { matchedLine } from './matchedLine';
 import { threadOrder } from './messageRecord';
 
 type Search = ViewValues & { needle: string };
 
+/** A word may be common only in old chats, so the reading gives up this far past its estimate. */
+const PATIENCE = 4;
 /** With this many matches, the needle is common after all. */
 const MOST_CANDIDATES = 10_000;
 
@@ -31,14 +33,15 @@ const selectCandidates = prepared((db, $: Slots<{ needle: string; grams: string 
     .from(hits);
 });
 
-/** Reads the conversations of the view in order, and keeps those that match. */
+/** Reads up to `reach` conversations of the view in order, and keeps those that match. */
 function walk(view: InboxView, amongCandidates: boolean) {
-  return prepared((db, $: Slots<Search & { ids?: string }>) => {
+  return prepared((db, $: Slots<Search & { reach: number | null; ids?: string }>) => {
     const inOrder = db
       .select()
       .from(conversations)
       .where(and(view.where($), sql`${conversations.id} = any(${$.ids})`.if(amongCandidates)))
       .orderBy(...view.order.by)
+      .limit(sql.placeholder('reach'))
       // Under the table's own name, so that the usual columns read from it.
       .as('conversations');
     const newestMatch = db
@@ -71,16 +74,30 @@ function walk(view: InboxView, amongCandidates: boolean) {
 export function searchIn(view: InboxView): Statement<Search, Conversation[]> {
   const walkAll = walk(view, false);
   const walkCandidates = walk(view, true);
+  const beyondReach = prepared((db, $: Slots<Search & { reach: number }>) =>
+    db
+      .select({ id: conversations.id })
+      .from(conversations)
+      .where(view.where($))
+      .orderBy(...view.order.by)
+      .offset(sql.placeholder('reach'))
+      .limit(1),
+  );
 
   const findRows: Statement<Search, Conversation[]> = async (db, search) => {
     const { needle, rows } = search;
-    if (await isCommon(db, needle, rows)) return walkAll(db, search);
+    const estimate = await estimateWalk(db, needle, rows);
+    if (estimate) {
+      const bounded = { ...search, reach: PATIENCE * estimate };
+      const nearest = await walkAll(db, bounded);
+      if (nearest.length === rows || (await beyondReach(db, bounded)).length === 0) return nearest;
+    }
 
     const [candidates] = await selectCandidates(db, { needle, grams: gramsOf(needle) });
     if (!candidates?.count) return [];
     return candidates.count < MOST_CANDIDATES
-      ? walkCandidates(db, { ...search, ids: candidates.ids })
-      : walkAll(db, search);
+      ? walkCandidates(db, { ...search, reach: null, ids: candidates.ids })
+      : walkAll(db, { ...search, reach: null });
   };
 
   return async (db, search) => {

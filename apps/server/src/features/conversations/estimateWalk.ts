@@ -28,11 +28,15 @@ const estimate = prepared((db, $: Slots<{ needle: string }>) => {
 });
 
 /**
- * Whether reading chats in order would fill a page sooner than the index could fetch every match,
- * judged from a sample. Reading a chat and fetching a match cost about the same.
+ * How many chats must be read in order to fill a page, judged from a sample. Undefined when the
+ * index would fetch every match sooner: reading a chat and fetching a match cost about the same.
  */
-export async function isCommon(db: Db, needle: string, pageSize: number): Promise<boolean> {
+export async function estimateWalk(
+  db: Db,
+  needle: string,
+  pageSize: number,
+): Promise<number | undefined> {
   const { chats, hits } = found(await estimate(db, { needle }));
   const chatsToRead = (pageSize * chats) / hits;
-  return chatsToRead < hits;
+  return chatsToRead < hits ? Math.max(pageSize, Math.ceil(chatsToRead)) : undefined;
 }
