@@ -48,7 +48,14 @@ export async function startServer(parts: ServerParts): Promise<RunningServer> {
   const rates = new RateLimits(pool, settings.trustedProxies);
   const realtime = new Realtime({ db, clock, rates, log });
   const services: Services = {
-    ...{ settings, clock, log, mailer, db, transaction, rates, realtime },
+    settings,
+    clock,
+    log,
+    mailer,
+    db,
+    transaction,
+    rates,
+    realtime,
     outbound: new Outbound(settings.allowedPrivateHosts),
     startRinging,
     announceCounts: createCountsAnnouncer(db, realtime, log),

@@ -25,7 +25,11 @@ async function pushQuietly(change: Change, project: ProjectRow, alert: Alert): P
     action: 'show',
     tag: `${type}:${targetId}`,
     body: `${project.name} · ${alert.detail}`,
-    ...{ type, title, projectId, targetType, targetId },
+    type,
+    title,
+    projectId,
+    targetType,
+    targetId,
   } as const;
   await sendPush(change, await findRecipients(change.tx, change.now(), content), content, alert.id);
 }

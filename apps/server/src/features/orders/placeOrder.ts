@@ -55,7 +55,12 @@ export function placeOrder(
     const { currency, lines } = await priceLines(tx, projectId, items);
     const now = change.now();
     const order = {
-      ...{ id: newId(), projectId, externalId, conversationId, customerName, currency },
+      id: newId(),
+      projectId,
+      externalId,
+      conversationId,
+      customerName,
+      currency,
       channelId: conversationId && (await channelOfChat(tx, projectId, conversationId)),
       number: (found(await selectLastNumber(tx, { projectId })).last ?? 0) + 1,
       total: totalOf(lines),

@@ -11,7 +11,11 @@ export async function describeProject({
 }: InProject): Promise<ResponseOf<typeof endpoints.platform.getProject>> {
   const { id, name, timezone, status, businessHours } = project;
   return {
-    ...{ id, name, timezone, status, businessHours },
+    id,
+    name,
+    timezone,
+    status,
+    businessHours,
     opensAt: opensAt(project, clock.now()),
     channels: await db
       .select()

@@ -20,7 +20,11 @@ const handoffTotal = sql`
   from ${countSlots} where ${countSlots.projectId} = ${id}`;
 
 const projectColumns = {
-  ...{ id, name, timezone, status, createdAt },
+  id,
+  name,
+  timezone,
+  status,
+  createdAt,
   openHandoffs: sql`(${handoffTotal})`.mapWith(Number),
 };
 
