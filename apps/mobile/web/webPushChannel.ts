@@ -25,8 +25,7 @@ export function createWebPushChannel(worker: WorkerClient, tray: Tray, api: Api)
     await (await (await pushManager()).getSubscription())?.unsubscribe();
   }
 
-  async function subscribe(): Promise<string> {
-    const { publicKey } = await api.notifications.webPushKey();
+  async function subscribe(publicKey: string): Promise<string> {
     const manager = await pushManager();
     const options = { userVisibleOnly: true, applicationServerKey: publicKey };
     const subscription = await manager.subscribe(options).catch(async (error: unknown) => {
@@ -39,7 +38,10 @@ export function createWebPushChannel(worker: WorkerClient, tray: Tray, api: Api)
   }
 
   return {
-    register: () => orGiveUp(subscribe()),
+    async register() {
+      const { publicKey } = await api.notifications.webPushKey();
+      return orGiveUp(subscribe(publicKey));
+    },
     unregister: () => orGiveUp(unsubscribe()),
     onMessage: (handler) => worker.onNews((news) => news.kind === 'arrived' && handler(news.push)),
     onOpen: tray.onTap,

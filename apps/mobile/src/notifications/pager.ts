@@ -2,6 +2,7 @@ import type { Push } from '@shopbell/contracts';
 import { focusManager } from '@tanstack/react-query';
 import { createStore, useStore } from 'zustand';
 
+import { mayPass } from '../api/ApiError';
 import type { Capabilities, Permission, PushChannel, Unsubscribe } from '../native/capabilities';
 import type { Account } from '../state/account';
 import { requiredContext } from '../state/contexts';
@@ -103,8 +104,8 @@ export class Pager {
         await Promise.all([this.followDuty(), this.register()]);
       })
       .catch(() => {
-        if (!this.isStopped)
-          this.retry = setTimeout(() => void this.refresh(), RETRY_REGISTRATION_MS);
+        if (this.isStopped) return;
+        this.retry = setTimeout(() => void this.refresh(), RETRY_REGISTRATION_MS);
       });
     return this.refreshing;
   }
@@ -131,16 +132,20 @@ export class Pager {
   private async register(): Promise<void> {
     if (!this.account.link.socket.connected) return;
     const linkToken = await this.link.register();
+    // A lost request says nothing about Web Push, and the link would not ring once the app is closed.
+    const fallBack = (error: unknown): Promise<void> =>
+      mayPass(error) ? Promise.reject(error) : this.switchTo(linkToken);
+
     // Subscribing can take seconds, so the device is first made reachable the way it last was.
     const lastToken = (await this.memory.get('pushToken')) ?? linkToken;
     const isAllowed = this.state.getState().permission === 'granted';
-    await this.offer(isAllowed ? lastToken : linkToken).catch(() => this.offer(linkToken));
+    await this.offer(isAllowed ? lastToken : linkToken).catch(fallBack);
 
     if (!this.webPush || !isAllowed || this.isStopped) return;
     await this.webPush
       .register()
       .then((token) => this.switchTo(token))
-      .catch(() => this.switchTo(linkToken));
+      .catch(fallBack);
   }
 
   private async switchTo(pushToken: string): Promise<void> {
