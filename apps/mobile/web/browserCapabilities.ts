@@ -1,9 +1,8 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-
 import type { Capabilities } from '../src/native/capabilities';
 import { watchNetwork } from '../src/native/network';
 import { chooseFromLibrary } from '../src/native/photoLibrary';
 import { createBrowserTray, missingTray } from './browserTray';
+import { createSharedStorage } from './sharedStorage';
 import { createWebPushChannel } from './webPushChannel';
 import { startWorker } from './workerClient';
 
@@ -34,7 +33,7 @@ export function browserCapabilities(): Capabilities {
     platform: 'web',
     serverUrl: location.origin,
     basePath: 'app',
-    storage: createAsyncStorage('shopbell'),
+    storage: createSharedStorage('shopbell'),
     watchNetwork,
     pickPhoto,
     passOn: { verb: 'Copy', text: (text) => navigator.clipboard.writeText(text) },

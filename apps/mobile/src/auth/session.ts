@@ -56,6 +56,11 @@ export class Session<Shift extends { end(): Promise<void> } = { end(): Promise<v
     if (login) await this.begin(login);
     this.state.setState({ isRestored: true });
 
+    let inOrder = Promise.resolve();
+    this.logins.watch((_, current) => {
+      inOrder = inOrder.then(() => this.mirror(current));
+    });
+
     const report = (): void => void this.reportSignOuts();
     onlineManager.subscribe(report);
     focusManager.subscribe(report);
@@ -70,7 +75,7 @@ export class Session<Shift extends { end(): Promise<void> } = { end(): Promise<v
   async signIn(body: { email: string; code: string }): Promise<void> {
     const { serverUrl = '' } = this.state.getState();
     const login = { serverUrl, ...(await this.api.auth.signIn({ body })) };
-    // Another tab of this browser may have signed in meanwhile.
+    // Another tab of this browser may have signed in at the same moment.
     const replaced = await this.logins.get('current');
     if (replaced) await this.queueSignOut(replaced);
     await this.logins.set('current', login);
@@ -92,6 +97,14 @@ export class Session<Shift extends { end(): Promise<void> } = { end(): Promise<v
     if (this.login !== login) return;
     await this.end(login);
     this.state.setState({ shift: undefined, expiredEmail: login.user.email });
+  }
+
+  /** Signs out or in as another tab of this browser has. */
+  private async mirror(login: Login | undefined): Promise<void> {
+    if (login?.token === this.login?.token) return;
+    if (this.login) await this.end(this.login);
+    this.state.setState({ shift: undefined });
+    if (login) await this.begin(login);
   }
 
   private async begin(login: Login): Promise<void> {

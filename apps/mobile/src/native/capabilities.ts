@@ -39,6 +39,11 @@ export interface Duty {
   openBatterySettings(): Promise<unknown>;
 }
 
+export interface DeviceStorage extends Omit<AsyncStorage, 'setMany' | 'clear'> {
+  /** Tells of each key that another tab of this browser has set or removed. */
+  onChangeElsewhere?(handler: (key: string) => void): Unsubscribe;
+}
+
 /** What differs between a phone and a browser. Each entry point hands in its own. */
 export interface Capabilities {
   platform: DevicePlatform;
@@ -46,7 +51,7 @@ export interface Capabilities {
   serverUrl?: string;
   /** The folder of the browser's addresses that holds the app's routes. */
   basePath?: string;
-  storage: AsyncStorage;
+  storage: DeviceStorage;
   watchNetwork(onChange: (isOnline: boolean) => void): void;
   pickPhoto(): Promise<Blob | undefined>;
   /** Gets text out of the app: to the clipboard in a browser, to the share sheet on a phone. */

@@ -6,8 +6,9 @@ import {
   type Conversation,
 } from '@shopbell/contracts';
 import { Column, IconButton, Line, Text, TextBox } from '@shopbell/design';
-import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useProject } from '../projects/currentProject';
 import { useCapabilities } from '../state/contexts';
@@ -15,6 +16,7 @@ import { useUser } from '../state/queries';
 import { useReplies } from './replies';
 
 const COUNTER_FROM = limits.reply - 200;
+const isBrowser = Platform.OS === 'web';
 
 function placeholderOf({ status, assigneeName }: Conversation, isMine: boolean): string {
   if (isMine) return 'Write a reply';
@@ -25,23 +27,21 @@ function placeholderOf({ status, assigneeName }: Conversation, isMine: boolean):
 export function Composer({ conversation }: { conversation: Conversation }): ReactElement {
   const { queue, drafts } = useReplies();
   const { hasKeyboard } = useCapabilities();
-  const [text, setText] = useState(() => drafts.of(conversation.id));
+  const box = useRef<TextInput>(null);
+  const text = useStore(drafts.texts, () => drafts.of(conversation.id));
   const isMine = isHeldBy(conversation, useUser().id);
   const isActive = useProject().status === 'active' && isMine;
   const canSend = isActive && replyTextField.safeParse(text).success;
   const length = countCodePoints(text.trim());
 
-  function edit(typed: string): void {
-    setText(typed);
-    drafts.keep(conversation.id, typed);
-  }
-
   function send(): void {
-    // The draft, unlike state, is already empty for a second tap that comes before the next render.
+    // The draft, unlike `text`, is already empty for a second tap that comes before the next render.
     const reply = replyTextField.safeParse(drafts.of(conversation.id));
     if (!reply.success) return;
     queue.send(conversation, reply.data);
-    edit('');
+    drafts.keep(conversation.id, '');
+    // A browser has moved the focus to the button, which would put a phone's keyboard away.
+    if (isBrowser) box.current?.focus();
   }
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
@@ -64,13 +64,14 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       )}
       <Line style={styles.line}>
         <TextBox
+          ref={box}
           label="Reply"
           placeholder={placeholderOf(conversation, isMine)}
           value={text}
           disabled={!isActive}
           multiline
-          numberOfLines={Platform.OS === 'web' ? 1 : undefined}
-          onChangeText={edit}
+          numberOfLines={isBrowser ? 1 : undefined}
+          onChangeText={(typed) => drafts.keep(conversation.id, typed)}
           onKeyPress={hasKeyboard ? sendOnEnter : undefined}
           style={styles.box}
         />

@@ -1,30 +1,34 @@
+import { createStore } from 'zustand';
+
 import type { Shelf } from '../state/storage';
+
+const isBlank = (text: string): boolean => text.trim() === '';
 
 /** What is typed but not sent, for each chat. */
 export class Drafts {
-  private texts = new Map<string, string>();
+  readonly texts = createStore<Record<string, string>>(() => ({}));
 
   constructor(private readonly shelf: Shelf<string>) {}
 
   get count(): number {
-    return this.texts.size;
+    return Object.values(this.texts.getState()).filter((text) => !isBlank(text)).length;
   }
 
   async restore(): Promise<void> {
-    this.texts = new Map(await this.shelf.entries());
+    this.texts.setState(Object.fromEntries(await this.shelf.entries()));
   }
 
   of(conversationId: string): string {
-    return this.texts.get(conversationId) ?? '';
+    return this.texts.getState()[conversationId] ?? '';
   }
 
   keep(conversationId: string, text: string): void {
-    if (text.trim() === '') {
-      this.texts.delete(conversationId);
-      void this.shelf.remove(conversationId);
-    } else {
-      this.texts.set(conversationId, text);
-      void this.shelf.set(conversationId, text);
-    }
+    this.texts.setState({ [conversationId]: text });
+    void (isBlank(text) ? this.shelf.remove(conversationId) : this.shelf.set(conversationId, text));
+  }
+
+  /** Takes on what another tab has saved, so that a draft sent there is not offered again here. */
+  mirror(conversationId: string, text = ''): void {
+    this.texts.setState({ [conversationId]: text });
   }
 }

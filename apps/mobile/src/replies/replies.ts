@@ -44,7 +44,11 @@ function remindInBackground(queue: ReplyQueue, tray: Tray): Unsubscribe[] {
     const [first] = unsent;
     const change = first
       ? tray.show({
-          ...{ receiptId: newId(), action: 'show', tag: UNSENT_TAG, type: 'system', sound: false },
+          receiptId: newId(),
+          action: 'show',
+          tag: UNSENT_TAG,
+          type: 'system',
+          sound: false,
           title: unsentCount(unsent.length),
           body: 'You are online. Open Shopbell to retry.',
           projectId: first.projectId,
@@ -63,9 +67,11 @@ export async function startReplies(
   { api, cache, link, shelf }: Account,
   tray: Tray,
 ): Promise<Replies> {
-  const drafts = new Drafts(shelf.shelf('drafts'));
+  const savedDrafts = shelf.shelf<string>('drafts');
+  const savedReplies = shelf.shelf<UnsentReply>('replies');
+  const drafts = new Drafts(savedDrafts);
   const queue = new ReplyQueue({
-    shelf: shelf.shelf('replies'),
+    shelf: savedReplies,
     post: api.messages.reply,
     isOnline: () => onlineManager.isOnline(),
     onStored: (message) => cache.put('message:created', message),
@@ -78,6 +84,11 @@ export async function startReplies(
     cache.put('message:created', message);
     queue.drop(message.clientId);
   });
-  const stops = [() => queue.stop(), ...remindInBackground(queue, tray)];
+  const stops = [
+    () => queue.stop(),
+    savedDrafts.watch((id, text) => drafts.mirror(id, text)),
+    savedReplies.watch((id, reply) => queue.mirror(id, reply)),
+    ...remindInBackground(queue, tray),
+  ];
   return { queue, drafts, stop: () => stops.forEach((stop) => stop()) };
 }

@@ -50,6 +50,19 @@ test('a failed send tries three more times, and then it and those behind it wait
   expect(rig.queue.replies.map(({ state }) => state)).toEqual(['waiting', 'waiting']);
 });
 
+test('a new reply does not overtake one that waits for a tap, and retrying it sends both', async () => {
+  const rig = await device();
+  rig.isOnline = false;
+  rig.queue.send(chat('tom'), 'one');
+  rig.isOnline = true;
+  rig.queue.send(chat('tom'), 'two');
+  rig.queue.send(chat('mei'), 'another chat');
+  await vi.runAllTimersAsync();
+  rig.queue.retry(rig.queue.replies.slice(-1));
+  await vi.runAllTimersAsync();
+  expect([...rig.stored.values()].map(([, text]) => text)).toEqual(['another chat', 'one', 'two']);
+});
+
 test('a refusal is final and keeps the text, also over a restart', async () => {
   const rig = await device(['not_holder']);
   rig.queue.send(chat('tom'), 'Too late');
@@ -61,7 +74,7 @@ test('a refusal is final and keeps the text, also over a restart', async () => {
   ]);
 });
 
-test('whatever the network does, no reply is lost or stored twice', async () => {
+test('whatever the network does, no reply is lost, stored twice or out of order', async () => {
   const fate = fc.constantFrom(
     'answered',
     'answer lost',
@@ -69,7 +82,15 @@ test('whatever the network does, no reply is lost or stored twice', async () => 
     'unavailable',
     'unauthenticated',
   );
-  const step = fc.constantFrom('tom', 'mei', 'flip network', 'retry', 'wait', 'restart');
+  const step = fc.constantFrom(
+    'tom',
+    'mei',
+    'flip network',
+    'retry',
+    'retry last',
+    'wait',
+    'restart',
+  );
   await fc.assert(
     fc.asyncProperty(
       fc.array(fate),
@@ -80,6 +101,7 @@ test('whatever the network does, no reply is lost or stored twice', async () => 
         for (const [index, action] of steps.entries()) {
           if (action === 'flip network') rig.isOnline = !rig.isOnline;
           else if (action === 'retry') rig.queue.retry(rig.queue.replies);
+          else if (action === 'retry last') rig.queue.retry(rig.queue.replies.slice(-1));
           else if (action === 'wait') await vi.advanceTimersByTimeAsync(1500);
           else if (action === 'restart') await rig.restart();
           else {
@@ -93,7 +115,8 @@ test('whatever the network does, no reply is lost or stored twice', async () => 
         rig.queue.retry(rig.queue.replies);
         await vi.runAllTimersAsync();
 
-        expect([...rig.stored.values()].sort()).toEqual(written.sort());
+        const byChat = ([a], [b]) => a.localeCompare(b);
+        expect([...rig.stored.values()].sort(byChat)).toEqual(written.sort(byChat));
         expect([rig.queue.replies, [...rig.saved]]).toEqual([[], []]);
       },
     ),

@@ -18,7 +18,7 @@ export interface UnsentReply {
   reason?: string;
 }
 
-export interface QueueParts {
+interface QueueParts {
   shelf: Shelf<UnsentReply>;
   post: Api['messages']['reply'];
   isOnline(): boolean;
@@ -27,7 +27,10 @@ export interface QueueParts {
 
 const PAUSES_MS = [1000, 2000, 4000];
 
-/** Replies that the server has not yet confirmed. Each keeps one client id, so none is doubled. */
+/**
+ * Replies that the server has not yet confirmed. Each keeps one client id, so none is doubled, and
+ * none overtakes an earlier one to the same chat.
+ */
 export class ReplyQueue {
   readonly state = createStore<{ replies: UnsentReply[] }>(() => ({ replies: [] }));
   private readonly busyChats = new Set<string>();
@@ -42,10 +45,16 @@ export class ReplyQueue {
 
   async restore(): Promise<void> {
     const saved = (await this.parts.shelf.entries()).map(([, reply]) => reply);
-    const replies = saved
-      .map((reply) => (reply.state === 'sending' ? { ...reply, state: 'waiting' as const } : reply))
-      .sort((a, b) => a.writtenAt - b.writtenAt);
-    this.state.setState({ replies });
+    this.hold(
+      saved.map((each) => (each.state === 'sending' ? { ...each, state: 'waiting' } : each)),
+    );
+  }
+
+  /** Takes on what another tab has saved or dropped. One that it is still sending is left to it. */
+  mirror(clientId: string, reply: UnsentReply | undefined): void {
+    if (reply?.state === 'sending') return;
+    const others = this.replies.filter((each) => each.clientId !== clientId);
+    this.hold(reply ? [...others, reply] : others);
   }
 
   /** Leaves what is saved as it is, for the next time that this account signs in. */
@@ -54,27 +63,45 @@ export class ReplyQueue {
   }
 
   send({ id, projectId, version }: Conversation, text: string): void {
+    const canGo = this.parts.isOnline() && this.inChat(id, 'waiting').length === 0;
     const reply: UnsentReply = {
-      ...{ clientId: newId(), conversationId: id, projectId, text, version },
+      clientId: newId(),
+      conversationId: id,
+      projectId,
+      text,
+      version,
       writtenAt: Math.max(Date.now(), ...this.replies.map(({ writtenAt }) => writtenAt + 1)),
-      state: this.parts.isOnline() ? 'sending' : 'waiting',
+      state: canGo ? 'sending' : 'waiting',
     };
-    this.state.setState({ replies: [...this.replies, reply] });
+    this.hold([...this.replies, reply]);
     this.save(reply);
     void this.sendInOrder(id);
   }
 
+  /** Sends these, each after any that are waiting ahead of it. */
   retry(replies: UnsentReply[]): void {
-    for (const { clientId } of replies) this.mark(clientId, 'sending');
+    for (const reply of replies) {
+      const waiting = this.inChat(reply.conversationId, 'waiting');
+      const ahead = waiting.filter(({ writtenAt }) => writtenAt < reply.writtenAt);
+      for (const { clientId } of [...ahead, reply]) this.mark(clientId, 'sending');
+    }
     for (const { conversationId } of replies) void this.sendInOrder(conversationId);
   }
 
   /** Forgets a reply, because the user discarded it or the server turned out to have it. */
   drop(clientId: string | null): void {
     if (clientId === null || !this.find(clientId) || this.isStopped) return;
-    this.state.setState({ replies: this.replies.filter((reply) => reply.clientId !== clientId) });
+    this.hold(this.replies.filter((reply) => reply.clientId !== clientId));
     void Promise.resolve(this.saving.get(clientId)).then(() => this.parts.shelf.remove(clientId));
     this.saving.delete(clientId);
+  }
+
+  private hold(replies: UnsentReply[]): void {
+    this.state.setState({ replies: replies.sort((a, b) => a.writtenAt - b.writtenAt) });
+  }
+
+  private inChat(id: string, state: UnsentReply['state']): UnsentReply[] {
+    return this.replies.filter((reply) => reply.conversationId === id && reply.state === state);
   }
 
   private find(clientId: string): UnsentReply | undefined {
@@ -93,17 +120,14 @@ export class ReplyQueue {
     const before = this.find(clientId);
     if (!before || this.isStopped) return;
     const after = { ...before, state, reason };
-    this.state.setState({ replies: this.replies.map((each) => (each === before ? after : each)) });
+    this.hold(this.replies.map((each) => (each === before ? after : each)));
     this.save(after);
   }
 
   private async sendInOrder(conversationId: string): Promise<void> {
     if (this.busyChats.has(conversationId)) return;
     this.busyChats.add(conversationId);
-    const line = (): UnsentReply[] =>
-      this.replies.filter(
-        (each) => each.conversationId === conversationId && each.state === 'sending',
-      );
+    const line = (): UnsentReply[] => this.inChat(conversationId, 'sending');
 
     for (let [next] = line(); next && !this.isStopped; [next] = line()) {
       const isSettled = await this.deliver(next);

@@ -1,9 +1,9 @@
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { DeviceStorage, Unsubscribe } from '../native/capabilities';
 
 /** JSON values under a common prefix, one to a key. */
 export class Shelf<Value = never> {
   constructor(
-    private readonly storage: AsyncStorage,
+    private readonly storage: DeviceStorage,
     private readonly prefix = '',
   ) {}
 
@@ -33,6 +33,16 @@ export class Shelf<Value = never> {
 
   async clear(): Promise<void> {
     await this.storage.removeMany(await this.fullKeys());
+  }
+
+  /** Tells of what another tab of this browser sets or removes here. */
+  watch(handler: (key: string, value: Value | undefined) => void): Unsubscribe {
+    const stop = this.storage.onChangeElsewhere?.((fullKey) => {
+      if (!fullKey.startsWith(this.prefix)) return;
+      const key = fullKey.slice(this.prefix.length);
+      void this.get(key).then((value) => handler(key, value));
+    });
+    return () => stop?.();
   }
 
   private async fullKeys(): Promise<string[]> {

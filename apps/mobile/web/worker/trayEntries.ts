@@ -6,12 +6,19 @@ export const TAKE_OVER = 'take-over';
 export type WorkerNews =
   { kind: 'arrived'; push: Push } | { kind: 'tapped'; push: Push; takesOver: boolean };
 
+export async function findEntries(
+  registration: ServiceWorkerRegistration,
+  matches: (push: Push) => boolean,
+): Promise<Notification[]> {
+  const entries = await registration.getNotifications();
+  return entries.filter((entry) => entry.data && matches(entry.data as Push));
+}
+
 export async function closeEntries(
   registration: ServiceWorkerRegistration,
   matches: (push: Push) => boolean,
 ): Promise<Push[]> {
-  const entries = await registration.getNotifications();
-  const doomed = entries.filter((entry) => entry.data && matches(entry.data as Push));
+  const doomed = await findEntries(registration, matches);
   for (const entry of doomed) entry.close();
   return doomed.map((entry) => entry.data as Push);
 }
