@@ -70,12 +70,51 @@ test('a long thread opens at its end, pages back, and counts as seen only at the
     await expect(phone.thread.getByText('Is my cake ready?')).toBeInViewport({ timeout: 300 });
   }).toPass();
   await shop.customerSays('Tom', 'Still there?');
-  await expect(phone.button('Newest messages')).toBeVisible();
+  await expect(phone.alert('Still there?')).toBeVisible();
   expect(await isSeen()).toBe(false);
 
   await phone.push('Newest messages');
   await expect(phone.thread.getByText('Still there?')).toBeInViewport();
   await expect.poll(isSeen).toBe(true);
+});
+
+test('a thread that is almost at its end follows new messages', async ({ shop, open }) => {
+  const { sam, path } = await holdChat(shop);
+  for (let line = 1; line <= 12; line++) await shop.customerSays('Tom', `Line ${line}.`);
+  const phone = await open(sam, path);
+  await expect(phone.thread).toContainText('You took over');
+  await phone.thread.evaluate(async (thread) => {
+    thread.scrollTop = 70;
+    await new Promise((done) => thread.addEventListener('scroll', done));
+  });
+  await shop.customerSays('Tom', 'Still there?');
+  await expect(phone.thread.getByText('Still there?')).toBeInViewport({ ratio: 1 });
+});
+
+test('older messages that do not load say so, and can be tried again', async ({ shop, open }) => {
+  const { sam, path } = await holdChat(shop);
+  for (let line = 1; line <= 30; line++) await shop.customerSays('Tom', `Line ${line}.`);
+  const phone = await open(sam);
+  await phone.route(/messages\?cursor=./, (route) => route.abort());
+  await phone.goto(path);
+  await phone.thread.hover();
+  await expect(async () => {
+    await phone.mouse.wheel(0, -1500);
+    await expect(phone.button('Try again')).toBeInViewport({ timeout: 300 });
+  }).toPass({ timeout: 30_000 });
+  await phone.unrouteAll();
+  await phone.push('Try again');
+  await expect(phone.thread).toContainText('Is my cake ready?');
+});
+
+test("a chat's menu does not outlive its screen", async ({ shop, open }) => {
+  const { sam } = await holdChat(shop);
+  const phone = await open(sam, `projects/${shop.id}/inbox`);
+  await phone.push(/^Tom, /);
+  await phone.push('More actions');
+  await expect(phone.dialog).toBeVisible();
+  await phone.goBack();
+  await expect(phone.dialog).toBeHidden();
 });
 
 test('the reply window warns in its last two hours and after', async ({ shop, open }) => {

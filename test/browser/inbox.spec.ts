@@ -127,3 +127,19 @@ test('when the server restarts, the app says so and comes back live', async ({
   await shop.customerSays('Tom', 'Hi');
   await expect(phone.button(/^Open chats: 1/)).toBeVisible();
 });
+
+test('the inbox is where it was left after a chat', async ({ shop, open }) => {
+  for (let number = 1; number <= 40; number++) await shop.customerSays(`Guest ${number}`, 'Hi');
+  const phone = await open(shop.admin, `projects/${shop.id}/inbox`);
+  const last = phone.button(/^Guest 1,/);
+  await phone.button(/^Guest 40,/).hover();
+  await expect(async () => {
+    await phone.mouse.wheel(0, 1500);
+    await expect(last).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await last.click();
+  await phone.push('Take over');
+  await expect(phone.button('Return to AI')).toBeEnabled();
+  await phone.push('Back');
+  await expect(last).toBeInViewport();
+});

@@ -1,5 +1,6 @@
 import { startPushService } from '../support/pushService';
 import { expect, signIn, test } from './fixtures';
+import { holdChat } from './scenes';
 
 /** Taps the tray's entry, through the service worker's own handler. */
 async function tapEntry(phone, action = '') {
@@ -66,6 +67,20 @@ test("the banner opens a chat in another project, and Back leads to that project
   expect(await phone.tray()).toHaveLength(1);
   await (await south.hire('Sam')).api.conversations.take({ id });
   await expect.poll(phone.tray).toEqual([]);
+});
+
+test('the banner does not hide who is being answered, nor the way back', async ({
+  world,
+  shop,
+  open,
+}) => {
+  const { sam, path } = await holdChat(shop);
+  const phone = await open(sam, path);
+  await expect.poll(() => world.database.rows('select from devices')).toHaveLength(1);
+  await shop.customerSays('Mei', 'refund');
+  const banner = await phone.alert('Mei needs a human').boundingBox();
+  const back = await phone.button('Back').boundingBox();
+  expect(back.y).toBeGreaterThanOrEqual(banner.y + banner.height);
 });
 
 test('"Take over" on the tray entry opens the chat and takes it', async ({ shop, open }) => {

@@ -30,6 +30,7 @@ interface Question {
 interface Dialogs {
   /** A confirmation or a menu. A choice may ask a further question, which takes its place. */
   ask(question: Question): void;
+  dismiss(): void;
 }
 
 const DialogsContext = createContext<Dialogs | undefined>(undefined);
@@ -42,8 +43,8 @@ export function useDialogs(): Dialogs {
 
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
   const [question, setQuestion] = useState<Question>();
-  const dialogs = useMemo(() => ({ ask: setQuestion }), []);
-  const dismiss = (): void => setQuestion(undefined);
+  const dialogs = useMemo(() => ({ ask: setQuestion, dismiss: () => setQuestion(undefined) }), []);
+  const { dismiss } = dialogs;
 
   function pick(choice: Choice): void {
     dismiss();

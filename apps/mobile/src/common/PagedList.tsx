@@ -4,6 +4,7 @@ import { useCallback, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { List } from '../state/queries';
+import { NextPage } from './NextPage';
 import { Pending } from './Pending';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -56,16 +57,7 @@ export function PagedList<Item extends Keyed>(props: PagedListProps<Item>): Reac
       onStartReached={list.trim}
       onEndReachedThreshold={2}
       onEndReached={list.loadMore}
-      ListFooterComponent={
-        query.isFetchingNextPage ||
-        query.isFetchNextPageError ||
-        (query.hasNextPage && query.isPaused) ? (
-          <Pending
-            read={{ error: query.error, isFetching: query.isFetching, refetch: list.loadMore }}
-            rows={1}
-          />
-        ) : null
-      }
+      ListFooterComponent={<NextPage list={list} />}
     />
   );
 }

@@ -5,10 +5,11 @@ import {
   type Message,
 } from '@shopbell/contracts';
 import { IconButton, ScrollBody, space, Text } from '@shopbell/design';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { describeInThread } from '../activity/sentences';
+import { NextPage } from '../common/NextPage';
 import { Pending } from '../common/Pending';
 import { dayName, timeOfDay } from '../common/time';
 import { useReplies, useUnsentReplies } from '../replies/replies';
@@ -17,14 +18,12 @@ import { MessageBubble } from './MessageBubble';
 import { threadItems, type ThreadItem } from './threadItems';
 import { UnsentBubble } from './UnsentBubble';
 import { useSeen } from './useSeen';
+import { useThreadScroll } from './useThreadScroll';
 
 interface ThreadProps {
   conversation: Conversation;
   messages: List<Message>;
 }
-
-const NEAR_END = 80;
-const ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END };
 
 const keyOf = ({ key }: ThreadItem): string => key;
 
@@ -59,19 +58,9 @@ function useThreadItems(id: string, { items: messages, query }: List<Message>): 
 export function Thread({ conversation, messages }: ThreadProps): ReactElement {
   const { id, assigneeId, handoffMatch } = conversation;
   const items = useThreadItems(id, messages);
-  const list = useRef<FlatList<ThreadItem>>(null);
-  const [isAtEnd, setAtEnd] = useState(true);
-  useSeen(conversation, messages.items, isAtEnd);
-
-  const showEnd = useCallback(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [],
-  );
   const [newest] = items;
-  const justWritten = newest?.kind === 'unsent' && newest.key;
-  useEffect(() => {
-    if (justWritten) showEnd();
-  }, [justWritten, showEnd]);
+  const { isAtEnd, showEnd, listProps } = useThreadScroll(newest);
+  useSeen(conversation, messages.items, isAtEnd);
 
   const renderItem = useCallback(
     ({ item: { kind, record } }: { item: ThreadItem }) => {
@@ -83,7 +72,7 @@ export function Thread({ conversation, messages }: ThreadProps): ReactElement {
     [assigneeId, handoffMatch],
   );
 
-  if (!messages.query.data && !justWritten) {
+  if (!messages.query.data && newest?.kind !== 'unsent') {
     return (
       <ScrollBody>
         <Pending read={messages.query} rows={3} />
@@ -95,7 +84,7 @@ export function Thread({ conversation, messages }: ThreadProps): ReactElement {
     <View style={styles.thread}>
       <FlatList
         inverted
-        ref={list}
+        {...listProps}
         role="log"
         aria-label="Messages"
         tabIndex={0}
@@ -106,9 +95,9 @@ export function Thread({ conversation, messages }: ThreadProps): ReactElement {
         windowSize={7}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={ANCHOR}
-        onEndReached={messages.loadMore}
-        onScroll={({ nativeEvent }) => setAtEnd(nativeEvent.contentOffset.y < NEAR_END)}
+        // The notice of a failed page moves the end, which must not ask for that page again and again.
+        onEndReached={messages.query.isFetchNextPageError ? undefined : messages.loadMore}
+        ListFooterComponent={<NextPage list={messages} />}
       />
       {!isAtEnd && (
         <View style={styles.toEnd}>

@@ -9,7 +9,7 @@ import { useIsInForeground } from '../state/connectivity';
 import { useAccount, useCapabilities } from '../state/contexts';
 import { useUser } from '../state/queries';
 
-/** Tells the server when the holder has the customer's newest message in front of them. */
+/** While a chat's newest message is in view it needs no banner, and its holder has seen it. */
 export function useSeen(conversation: Conversation, messages: Message[], isAtEnd: boolean): void {
   const { api } = useAccount();
   const { tray } = useCapabilities();
@@ -36,7 +36,7 @@ export function useSeen(conversation: Conversation, messages: Message[], isAtEnd
   }, [id, isLooking, isMine, report, tray, version]);
 
   useEffect(
-    () => (isFocused ? pager.muteBanner(conversationTag(id)) : undefined),
-    [id, isFocused, pager],
+    () => (isLooking ? pager.muteBanner(conversationTag(id)) : undefined),
+    [id, isLooking, pager],
   );
 }

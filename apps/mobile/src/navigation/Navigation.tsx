@@ -6,7 +6,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useColors } from '@shopbell/design';
+import { useColors, useDialogs } from '@shopbell/design';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { PushBanner } from '../notifications/PushBanner';
@@ -15,10 +15,10 @@ import { ProjectsScreen } from '../screens/ProjectsScreen';
 import { useCapabilities } from '../state/contexts';
 import { useUser } from '../state/queries';
 import { LINK_PREFIX, type IncomingLinks } from './incomingLinks';
+import { navigatorDefaults } from './navigatorDefaults';
 import { screenPaths, stateOfPath } from './paths';
 import { ProjectNavigator } from './ProjectNavigator';
 import type { RootRoutes } from './routes';
-import { navigatorDefaults } from './ScreenGuard';
 import { useOpenTaps } from './useOpenTaps';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -27,6 +27,7 @@ export function Navigation({ links }: { links: IncomingLinks }): ReactElement {
   const { basePath } = useCapabilities();
   const { lastProjectId } = useUser();
   const { background } = useColors();
+  const dialogs = useDialogs();
   const container = useNavigationContainerRef<RootRoutes>();
   const [isReady, setReady] = useState(false);
   const open = useOpenTaps(container, isReady);
@@ -59,6 +60,16 @@ export function Navigation({ links }: { links: IncomingLinks }): ReactElement {
     };
   }, [container, links]);
 
+  // Left open over the next screen, a question would seem to be about that one.
+  useEffect(() => {
+    let screen: string | undefined;
+    return container.addListener('state', () => {
+      const previous = screen;
+      screen = container.getCurrentRoute()?.key;
+      if (previous && screen !== previous) dialogs.dismiss();
+    });
+  }, [container, dialogs]);
+
   return (
     <NavigationContainer
       ref={container}
@@ -67,6 +78,7 @@ export function Navigation({ links }: { links: IncomingLinks }): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
+      <PushBanner onOpen={open} />
       <Stack.Navigator
         {...navigatorDefaults}
         initialRouteName={lastProjectId ? 'Project' : 'Projects'}
@@ -81,7 +93,6 @@ export function Navigation({ links }: { links: IncomingLinks }): ReactElement {
         />
         <Stack.Screen name="SigningOut">{() => null}</Stack.Screen>
       </Stack.Navigator>
-      <PushBanner onOpen={open} />
     </NavigationContainer>
   );
 }

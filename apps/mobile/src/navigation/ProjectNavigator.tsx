@@ -22,8 +22,8 @@ import { ProjectDetailsScreen } from '../screens/ProjectDetailsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { WebhookScreen } from '../screens/WebhookScreen';
 import { useUser } from '../state/queries';
+import { navigatorDefaults } from './navigatorDefaults';
 import type { ProjectRoutes, ScreenProps } from './routes';
-import { navigatorDefaults } from './ScreenGuard';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<ProjectRoutes>();

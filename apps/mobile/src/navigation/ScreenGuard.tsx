@@ -5,7 +5,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { CrashNotice } from '../common/CrashNotice';
 import { useRouter } from './routes';
 
-function ScreenGuard({ children }: { children: ReactNode }): ReactElement {
+/** A screen that fails to draw leaves a way back. */
+export function ScreenGuard({ children }: { children: ReactNode }): ReactElement {
   const router = useRouter();
   const queryClient = useQueryClient();
   const goBack = (): void => (router.canGoBack() ? router.goBack() : router.navigate('Projects'));
@@ -19,11 +20,3 @@ function ScreenGuard({ children }: { children: ReactNode }): ReactElement {
     </ErrorBoundary>
   );
 }
-
-/** For every navigator: screens draw their own headers, and one that fails leaves a way back. */
-export const navigatorDefaults = {
-  screenOptions: { headerShown: false },
-  screenLayout: ({ children }: { children: ReactNode }): ReactElement => (
-    <ScreenGuard>{children}</ScreenGuard>
-  ),
-};

@@ -6,8 +6,8 @@ import { InboxScreen } from '../screens/InboxScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { OrdersScreen } from '../screens/OrdersScreen';
 import { OverviewScreen } from '../screens/OverviewScreen';
+import { navigatorDefaults } from './navigatorDefaults';
 import type { TabRoutes } from './routes';
-import { navigatorDefaults } from './ScreenGuard';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

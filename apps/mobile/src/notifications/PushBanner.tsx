@@ -1,16 +1,6 @@
-import {
-  Column,
-  IconButton,
-  IconTile,
-  radius,
-  Row,
-  space,
-  Text,
-  themedStyles,
-  useAnnouncement,
-} from '@shopbell/design';
+import { Column, IconButton, IconTile, Row, space, Text, useAnnouncement } from '@shopbell/design';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { alertLooks } from '../alerts/AlertRow';
 import type { Tap } from '../native/capabilities';
@@ -18,8 +8,8 @@ import { usePager, usePagerState } from './pager';
 
 const SHOWN_MS = { handoff: 20_000, other: 6000 };
 
+/** Stands above the screen and not over it, where it would hide who is being answered. */
 export function PushBanner({ onOpen }: { onOpen(tap: Tap): void }): ReactElement | null {
-  const styles = useStyles();
   const pager = usePager();
   const { banner: push } = usePagerState();
 
@@ -62,14 +52,6 @@ export function PushBanner({ onOpen }: { onOpen(tap: Tap): void }): ReactElement
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  banner: {
-    backgroundColor: colors.panel,
-    borderRadius: radius.row,
-    boxShadow: `0 8px 28px -6px ${colors.scrim}`,
-    left: space.sm,
-    position: 'absolute',
-    right: space.sm,
-    top: space.sm,
-  },
-}));
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space.sm, paddingTop: space.sm },
+});
