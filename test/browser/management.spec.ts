@@ -161,3 +161,11 @@ test('archiving warns of waiting customers, makes the project read-only, and can
   await phone.push(/^Tom needs a human/);
   await expect(phone.button('Take over')).toBeEnabled();
 });
+
+test('a name can be changed from inside an archived project', async ({ shop, open }) => {
+  await shop.admin.api.projects.archive({ id: shop.id });
+  const phone = await open(shop.admin, `projects/${shop.id}/profile`);
+  await phone.field('Your name').fill('Ada L.');
+  await phone.push('Save');
+  await expect.poll(async () => (await shop.admin.api.auth.me()).displayName).toBe('Ada L.');
+});
