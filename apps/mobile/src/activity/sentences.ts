@@ -60,7 +60,7 @@ const threadWordings: Partial<Record<ActivityAction, string>> = {
   'conversation.reopened': '{A} reopened the chat',
 };
 
-export interface Sentence {
+interface Sentence {
   before: string;
   subject: string;
   after: string;

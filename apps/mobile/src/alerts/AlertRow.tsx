@@ -1,15 +1,5 @@
 import type { Alert } from '@shopbell/contracts';
-import {
-  Badge,
-  Column,
-  IconButton,
-  IconTile,
-  Line,
-  Row,
-  Text,
-  type IconName,
-  type Tone,
-} from '@shopbell/design';
+import { Badge, Column, IconButton, IconTile, Line, Row, Text } from '@shopbell/design';
 import { memo, type ReactElement } from 'react';
 
 import { Ago } from '../common/Ago';
@@ -17,12 +7,7 @@ import { DOUBLE_TAP_MS, useAction } from '../common/useAction';
 import { useRouter } from '../navigation/routes';
 import { useCanWrite } from '../projects/currentProject';
 import { useAccount } from '../state/contexts';
-
-export const alertLooks: Record<Alert['type'], { icon: IconName; tone: Tone }> = {
-  handoff: { icon: 'concierge-bell', tone: 'waiting' },
-  new_order: { icon: 'receipt-text', tone: 'accent' },
-  system: { icon: 'triangle-alert', tone: 'danger' },
-};
+import { alertLooks } from './alertLook';
 
 let lastTapAt = 0;
 

@@ -37,8 +37,9 @@ export function PhotoField({
     try {
       const photo = await pickPhoto();
       if (!photo) return;
-      if (photo.size > limits.photoBytes)
+      if (photo.size > limits.photoBytes) {
         throw new Error(`Choose a photo of up to ${limits.photoBytes / 1024 ** 2} MB.`);
+      }
       onProgress(0);
       onChange(await uploadPhoto(credentials, photo, onProgress));
     } catch (cause) {

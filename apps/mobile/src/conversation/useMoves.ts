@@ -13,7 +13,7 @@ const looks = {
   reopen: { label: 'Reopen', icon: 'rotate-ccw' },
 } satisfies Record<string, { label: string; icon: IconName }>;
 
-export type OperatorMove = keyof typeof looks;
+type OperatorMove = keyof typeof looks;
 export const operatorMoves = Object.keys(looks) as OperatorMove[];
 
 /** The props of the button that makes a move. */

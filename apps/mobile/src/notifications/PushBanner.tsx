@@ -2,7 +2,7 @@ import { Column, IconButton, IconTile, Row, space, Text, useAnnouncement } from 
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { alertLooks } from '../alerts/AlertRow';
+import { alertLooks } from '../alerts/alertLook';
 import type { Tap } from '../native/capabilities';
 import { usePager, usePagerState } from './pager';
 

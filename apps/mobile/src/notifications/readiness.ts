@@ -2,7 +2,7 @@ import { LINK_TOKEN } from '@shopbell/contracts';
 
 import type { PagerState } from './pager';
 
-export interface Readiness {
+interface Readiness {
   level: 'always' | 'while-open' | 'never';
   headline: string;
   explanation?: string;
@@ -25,8 +25,9 @@ export function readinessOf(circumstances: Circumstances): Readiness {
     const explanation = 'Handoffs are switched off below.';
     return { level: 'never', headline: `This ${noun} will not ring for this project`, explanation };
   }
-  if (pushToken !== LINK_TOKEN || isOnDuty)
+  if (pushToken !== LINK_TOKEN || isOnDuty) {
     return { level: 'always', headline: `This ${noun} will ring` };
+  }
   const explanation = 'If no device answers, the team is mailed instead.';
   return { level: 'while-open', headline: 'Rings only while open', explanation };
 }

@@ -1,12 +1,8 @@
-import { Screen, ScrollBody, TopBar } from '@shopbell/design';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { Screen, TopBar } from '@shopbell/design';
 import type { ReactElement, ReactNode } from 'react';
 
-import { isGone } from '../api/ApiError';
 import type { Read } from '../common/ConnectionStrip';
-import { Pending } from '../common/Pending';
 import { useRouter } from '../navigation/routes';
-import { NotAvailable } from './NotAvailable';
 import { StatusStrips } from './StatusStrips';
 
 interface DetailPageProps {
@@ -29,30 +25,5 @@ export function DetailPage({ actions, read, children, ...bar }: DetailPageProps)
       <StatusStrips read={read} />
       {children}
     </Screen>
-  );
-}
-
-interface WhenLoadedProps<Data> {
-  title: string;
-  read: Read & Pick<UseQueryResult, 'error' | 'isFetching'>;
-  data: Data | undefined;
-  children(data: Data): ReactElement;
-}
-
-/** For a screen about one record: a page that stands in until it has loaded, or if it is gone. */
-export function WhenLoaded<Data>({
-  title,
-  read,
-  data,
-  children,
-}: WhenLoadedProps<Data>): ReactElement {
-  if (isGone(read.error)) return <NotAvailable />;
-  if (data !== undefined) return children(data);
-  return (
-    <DetailPage title={title}>
-      <ScrollBody>
-        <Pending read={read} />
-      </ScrollBody>
-    </DetailPage>
   );
 }

@@ -10,7 +10,7 @@ import { useIsOnline } from '../state/connectivity';
 import { useAccount } from '../state/contexts';
 import { useUser } from '../state/queries';
 import { useRefresh } from '../state/useRefresh';
-import { timezoneName } from './TimezoneField';
+import { timezoneName } from './timezoneName';
 
 function ArchiveButton({ project: { id, name, status } }: { project: Project }): ReactElement {
   const { api } = useAccount();

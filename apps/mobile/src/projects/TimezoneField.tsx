@@ -6,14 +6,11 @@ import { useWatch } from 'react-hook-form';
 import { FormText } from '../forms/fields';
 import type { ServerForm } from '../forms/useServerForm';
 import { useRecord } from '../state/queries';
+import { timezoneName } from './timezoneName';
 
 type Details = { name: string; timezone: string };
 
 const MOST_SUGGESTIONS = 8;
-
-export function timezoneName(zone: string): string {
-  return zone.replaceAll('_', ' ');
-}
 
 function plain(text: string): string {
   return text

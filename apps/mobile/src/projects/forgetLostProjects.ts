@@ -20,8 +20,9 @@ export function forgetLostProjects({ api, link, queryClient }: Account, tray: Tr
     const cached = queryClient.getQueryCache().getAll();
     const kept = new Set<string | null>([null, ...(await accessibleIds(api))]);
     for (const query of cached) {
-      if (!kept.has(partsOf(query)[0]) && !query.isActive())
+      if (!kept.has(partsOf(query)[0]) && !query.isActive()) {
         queryClient.getQueryCache().remove(query);
+      }
     }
     await tray.remove(({ projectId }) => !kept.has(projectId));
   }

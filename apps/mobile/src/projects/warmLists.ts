@@ -17,12 +17,15 @@ export async function warmLists(
   id: string,
   isSuperAdmin: boolean,
 ): Promise<void> {
-  for (const filter of inboxFilters)
+  for (const filter of inboxFilters) {
     await prefetchList(account, conversations.list, { id, query: { filter } });
-  for (const status of orderFilters)
+  }
+  for (const status of orderFilters) {
     await prefetchList(account, orders.list, { id, query: { status } });
-  for (const filter of alertFilters)
+  }
+  for (const filter of alertFilters) {
     await prefetchList(account, alerts.list, { id, query: { filter } });
+  }
   for (const type of itemTypes) await prefetchList(account, catalog.list, { id, query: { type } });
   await prefetchList(account, partners.list, { id, query: {} });
   await prefetchList(account, journeys.list, { id });

@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { FormSwitch, FormText } from '../forms/fields';
 import { FormPage } from '../forms/FormPage';
 import { useServerForm } from '../forms/useServerForm';
-import { timezoneName } from '../projects/TimezoneField';
+import { timezoneName } from '../projects/timezoneName';
 import { EditSettings, type SettingsFormProps } from '../settings/EditSettings';
 import { hoursForm, toHoursForm, weekdayNames } from '../settings/hoursText';
 

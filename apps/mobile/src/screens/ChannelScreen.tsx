@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '../navigation/routes';
 import { useProject } from '../projects/currentProject';
-import { WhenLoaded } from '../projects/DetailPage';
+import { WhenLoaded } from '../projects/WhenLoaded';
 import { NotAvailable } from '../projects/NotAvailable';
 import { ChannelForm } from '../settings/ChannelForm';
 import { useWholeList } from '../state/queries';

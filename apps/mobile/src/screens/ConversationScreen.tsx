@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ConversationPage } from '../conversation/ConversationPage';
 import type { ScreenProps } from '../navigation/routes';
-import { WhenLoaded } from '../projects/DetailPage';
+import { WhenLoaded } from '../projects/WhenLoaded';
 import { useList, useRecord } from '../state/queries';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {

@@ -6,7 +6,8 @@ import { FormPage } from '../forms/FormPage';
 import { useServerForm } from '../forms/useServerForm';
 import { projectHome } from '../navigation/paths';
 import { useRouter } from '../navigation/routes';
-import { TimezoneField, timezoneName } from '../projects/TimezoneField';
+import { TimezoneField } from '../projects/TimezoneField';
+import { timezoneName } from '../projects/timezoneName';
 import { useAccount } from '../state/contexts';
 
 export function NewProjectScreen(): ReactElement {

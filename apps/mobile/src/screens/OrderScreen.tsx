@@ -6,7 +6,8 @@ import { dayAndTime } from '../common/time';
 import type { ScreenProps } from '../navigation/routes';
 import { OrderActions } from '../orders/OrderActions';
 import { OrderCustomer, OrderItems, OrderTimeline } from '../orders/OrderPanels';
-import { DetailPage, WhenLoaded } from '../projects/DetailPage';
+import { DetailPage } from '../projects/DetailPage';
+import { WhenLoaded } from '../projects/WhenLoaded';
 import { useRecord } from '../state/queries';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { PartnerForm } from '../catalog/PartnerForm';
 import type { ScreenProps } from '../navigation/routes';
-import { WhenLoaded } from '../projects/DetailPage';
+import { WhenLoaded } from '../projects/WhenLoaded';
 import { useRecord } from '../state/queries';
 
 export function NewPartnerScreen(): ReactElement {

@@ -3,7 +3,8 @@ import { ScrollBody } from '@shopbell/design';
 import type { ReactElement } from 'react';
 
 import { useProject } from '../projects/currentProject';
-import { DetailPage, WhenLoaded } from '../projects/DetailPage';
+import { DetailPage } from '../projects/DetailPage';
+import { WhenLoaded } from '../projects/WhenLoaded';
 import { ApiKeyPanel } from '../settings/ApiKeyPanel';
 import { WebhookPanel } from '../settings/WebhookPanel';
 import { useRecord } from '../state/queries';

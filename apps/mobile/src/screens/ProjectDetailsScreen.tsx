@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { FormText } from '../forms/fields';
 import { FormPage } from '../forms/FormPage';
 import { useServerForm } from '../forms/useServerForm';
-import { TimezoneField, timezoneName } from '../projects/TimezoneField';
+import { TimezoneField } from '../projects/TimezoneField';
+import { timezoneName } from '../projects/timezoneName';
 import { EditSettings, type SettingsFormProps } from '../settings/EditSettings';
 
 function DetailsForm({

@@ -31,8 +31,9 @@ export function SignInScreen({ serverUrl, expiredEmail }: SignInScreenProps): Re
     setStep('code');
   }
 
-  if (step === 'server' || !serverUrl)
+  if (step === 'server' || !serverUrl) {
     return <ServerStep current={serverUrl} onChosen={() => setStep('email')} />;
+  }
   if (step === 'code') return <CodeStep email={email} onBack={() => setStep('email')} />;
   return (
     <EmailStep email={email} hasExpired={expiredEmail !== undefined} onCodeSent={awaitCode}>

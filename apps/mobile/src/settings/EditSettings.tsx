@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import type { Exit } from '../forms/useServerForm';
 import { useRouter } from '../navigation/routes';
 import { useProject } from '../projects/currentProject';
-import { WhenLoaded } from '../projects/DetailPage';
+import { WhenLoaded } from '../projects/WhenLoaded';
 import { useAccount } from '../state/contexts';
 import { useRecord } from '../state/queries';
 import { useRefresh } from '../state/useRefresh';

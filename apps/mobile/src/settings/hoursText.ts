@@ -34,8 +34,9 @@ export function readDayText(typed: string): Opening[] | string {
     .map((range) => range.split(/[-–—]|to/i).map((time) => time.trim()));
   const mon = ranges.map(([open, close, ...extra]) => extra.length === 0 && { open, close });
   const openings = businessHoursField.safeParse({ mon }).data?.mon;
-  if (!openings)
+  if (!openings) {
     return `Use times such as ${USUAL_DAY}, with a comma and a space between up to four of them.`;
+  }
 
   // Whoever types 9-5 or 2-6 hardly means the small hours, but it is not for us to guess.
   const unclear = ranges.map(([, close = '']) => close).find((close) => ONE_DIGIT_HOUR.test(close));

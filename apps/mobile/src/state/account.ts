@@ -58,7 +58,10 @@ export async function openAccount(details: AccountDetails): Promise<Account> {
   return {
     ...details,
     userId: userAtSignIn.id,
-    ...{ api: createApi(credentials), queryClient, cache, link },
+    api: createApi(credentials),
+    queryClient,
+    cache,
+    link,
     close() {
       link.close();
       stopPersisting();

@@ -30,8 +30,9 @@ export class LiveCache {
   ) {
     // An answer can be older than an event that overtook it, so those events are applied again.
     client.getQueryCache().subscribe((event) => {
-      if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual)
+      if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) {
         return;
+      }
       const query = event.query as Query;
       const missed = this.missedByFetch.get(query);
       this.missedByFetch.delete(query);

@@ -24,8 +24,9 @@ async function openPages(): Promise<WindowClient[]> {
 // Every push must show something, so a withdrawal silently replaces the entry that it ends.
 async function show(push: Push): Promise<void> {
   await showEntry(self.registration, push);
-  for (const page of await openPages())
+  for (const page of await openPages()) {
     page.postMessage({ kind: 'arrived', push } satisfies WorkerNews);
+  }
 }
 
 let inOrder = Promise.resolve();

@@ -23,7 +23,6 @@ export function Labelled(props: LabelProps & { children: ReactNode }): ReactElem
       {note ? (
         <Text
           role={error ? 'alert' : undefined}
-
           variant="caption"
           tone={error ? 'danger' : 'muted'}
         >

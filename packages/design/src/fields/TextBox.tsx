@@ -47,7 +47,6 @@ export const useBoxStyles = themedStyles((colors) => ({
     borderRadius: radius.input,
     borderWidth: 1,
     color: colors.text,
-
     minHeight: MIN_TARGET,
     paddingHorizontal: space.md,
     paddingVertical: 10,

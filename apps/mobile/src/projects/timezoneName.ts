@@ -1,0 +1,3 @@
+export function timezoneName(zone: string): string {
+  return zone.replaceAll('_', ' ');
+}
