@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import { themedStyles } from '@shopbell/design';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 
 import { ScreenGuard } from './ScreenGuard';
 
@@ -11,6 +12,7 @@ const isBrowser = Platform.OS === 'web';
  * tabs leave theirs within reach of the keyboard. So stacks are see-through, and this hides both.
  */
 function HiddenWhenCovered({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return <View style={[styles.screen, !useIsFocused() && styles.covered]}>{children}</View>;
 }
 
@@ -22,7 +24,8 @@ export const navigatorDefaults = {
   },
 } as const;
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  covered: { visibility: 'hidden' } as ViewStyle,
-});
+const useStyles = themedStyles((colors) => ({
+  screen: { backgroundColor: colors.background, flex: 1 },
+  // Unlike `visibility`, this restyles none of the rows, so it does not delay the next screen.
+  covered: { contentVisibility: 'hidden' } as ViewStyle,
+}));
