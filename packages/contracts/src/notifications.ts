@@ -8,7 +8,7 @@ import { limits } from './limits';
 /** The push token of a device that is reached over Shopbell's own socket. */
 export const LINK_TOKEN = 'link';
 
-export const devicePlatforms = ['ios', 'android', 'web'] as const;
+const devicePlatforms = ['ios', 'android', 'web'] as const;
 export type DevicePlatform = (typeof devicePlatforms)[number];
 
 export type PushType = 'handoff' | 'message' | 'new_order' | 'system' | 'test';

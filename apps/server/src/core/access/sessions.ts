@@ -10,7 +10,7 @@ import type { SignedIn } from './callers';
 import { forEachOwner, type PathRecord } from './owners';
 import { hasAccessTo, isMemberOf } from './projectAccess';
 
-export const userColumns = {
+const userColumns = {
   id: users.id,
   email: users.email,
   displayName: users.displayName,
