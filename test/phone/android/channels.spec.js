@@ -26,12 +26,14 @@ test("a customer's words are not read as HTML", async () => {
   expect(notifications.tray).toMatchObject([{ body: '&lt;b>rye &amp; spelt' }]);
 });
 
-test("a blocked handoff channel confirms nothing, and its banner opens that channel's settings", async () => {
+test("a blocked handoff channel stops handoffs alone, and its banner opens that channel's settings", async () => {
   const { phone, server, notifications, mia } = await onShift();
   await phone.leaveApp();
   notifications.blockedChannels.add('handoffs');
   const { receiptId } = await phone.settle(() => server.handOff(mia));
+  await phone.settle(() => server.push({ ...testPush(), type: 'new_order', title: 'New order' }));
   expect([...server.unconfirmed]).toEqual([receiptId]);
+  expect(notifications.tray).toMatchObject([{ title: 'New order' }]);
 
   await phone.returnToApp();
   expectHeading(phone, 'Handoff notifications are blocked');

@@ -19,6 +19,15 @@ export interface PushChannel {
 
 export type Permission = 'granted' | 'unasked' | 'denied' | 'handoffs-blocked' | 'unsupported';
 
+/** Orders and system alerts, which Android shows on a channel of their own. */
+export function isUpdate({ type }: Push): boolean {
+  return type === 'new_order' || type === 'system';
+}
+
+export function allowsUpdates(permission: Permission | undefined): boolean {
+  return permission === 'granted' || permission === 'handoffs-blocked';
+}
+
 /** The system's notification tray. */
 export interface Tray {
   permission(): Promise<Permission>;

@@ -1,7 +1,7 @@
 import { LINK_TOKEN, type Push } from '@shopbell/contracts';
 import { focusManager } from '@tanstack/react-query';
 
-import type { PushChannel, Tray } from '../native/capabilities';
+import { allowsUpdates, isUpdate, type PushChannel, type Tray } from '../native/capabilities';
 import type { Account } from '../state/account';
 
 /** Pushes over Shopbell's own socket, which arrive for as long as the app is running. */
@@ -10,11 +10,16 @@ export function createLinkChannel({ api, link }: Account, tray: Tray): PushChann
   const shownButUnconfirmed = new Set<string>();
   let inOrder = Promise.resolve();
 
+  async function mayShow(push: Push): Promise<boolean> {
+    const permission = await tray.permission();
+    return isUpdate(push) ? allowsUpdates(permission) : permission === 'granted';
+  }
+
   /** True if the user can see it: in the tray, or as the banner of an open app. */
   async function present(push: Push): Promise<boolean> {
     handlers.forEach((handler) => handler(push));
     if (push.action === 'withdraw') await tray.remove(({ tag }) => tag === push.tag);
-    else if ((await tray.permission()) === 'granted') await tray.show(push);
+    else if (await mayShow(push)) await tray.show(push);
     else return focusManager.isFocused() && push.type !== 'test';
     return true;
   }

@@ -3,7 +3,13 @@ import { focusManager } from '@tanstack/react-query';
 import { createStore, useStore } from 'zustand';
 
 import { mayPass } from '../api/ApiError';
-import type { Capabilities, Permission, PushChannel, Unsubscribe } from '../native/capabilities';
+import {
+  allowsUpdates,
+  type Capabilities,
+  type Permission,
+  type PushChannel,
+  type Unsubscribe,
+} from '../native/capabilities';
 import type { Account } from '../state/account';
 import { requiredContext } from '../state/contexts';
 import type { Shelf } from '../state/storage';
@@ -124,7 +130,7 @@ export class Pager {
     if (!duty) return;
     const isWanted = (await this.memory.get('duty')) !== 'off';
     const { permission, isOnDuty: wasOnDuty } = this.state.getState();
-    const isOnDuty = isWanted && permission === 'granted' && !this.isStopped;
+    const isOnDuty = isWanted && allowsUpdates(permission) && !this.isStopped;
     if (isOnDuty !== wasOnDuty) await (isOnDuty ? duty.start() : duty.stop());
     this.state.setState({ isOnDuty, isBatteryRestricted: await duty.isBatteryRestricted() });
   }

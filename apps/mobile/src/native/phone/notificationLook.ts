@@ -2,6 +2,7 @@ import type { Push } from '@shopbell/contracts';
 import { darkColors } from '@shopbell/design/tokens';
 import { Platform } from 'react-native';
 
+import { isUpdate } from '../capabilities';
 import {
   AndroidCategory,
   AndroidImportance,
@@ -38,9 +39,9 @@ export const channels = {
   updates: { id: 'updates', name: 'Orders and alerts', importance: DEFAULT, visibility },
 } satisfies Record<string, AndroidChannel>;
 
-function channelOf({ type, sound }: Push): AndroidChannel {
-  if (type === 'new_order' || type === 'system') return channels.updates;
-  return sound ? channels.handoffs : channels.silent;
+function channelOf(push: Push): AndroidChannel {
+  if (isUpdate(push)) return channels.updates;
+  return push.sound ? channels.handoffs : channels.silent;
 }
 
 // Android reads a notification's text as HTML.
