@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures';
+import { expect, signIn, test } from './fixtures';
 import { holdChat } from './scenes';
 
 test('the app is installable, and keeps its place on reload', async ({ shop, open }) => {
@@ -33,13 +33,15 @@ test('a new version is offered, and taking it loses no draft', async ({ shop, op
   await expect(phone.field('Reply')).toHaveValue('Half a thought');
 });
 
-test('a screen that cannot be drawn shows a way back', async ({ shop, open }) => {
-  const phone = await open(shop.admin, `projects/${shop.id}/more`);
+test('a screen that cannot be drawn shows a way back', async ({ world, shop, open }) => {
+  const phone = await open(undefined, `projects/${shop.id}/more`);
   // React reports the error that this test brings about.
   phone.removeAllListeners('console');
   await phone.route('**/members', (route) =>
     route.fulfill({ json: { items: [{ userId: '1' }], nextCursor: null } }),
   );
+  // Only now, or the app's own prefetch could already be fetching the real list.
+  await signIn(world, phone, shop.admin.email);
   await phone.push('Admin');
   await expect(phone.text('This screen could not be shown')).toBeVisible();
   await phone.push('Go back');
