@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { TargetType } from './activity';
+import type { TargetReference } from './appPaths';
 import type { Endpoint } from './endpoint';
 import { choiceField, id, instant, textField } from './fields';
 import { limits } from './limits';
@@ -13,7 +13,8 @@ export type DevicePlatform = (typeof devicePlatforms)[number];
 
 export type PushType = 'handoff' | 'message' | 'new_order' | 'system' | 'test';
 
-export interface Push {
+/** A test push opens nothing, so its target is null. */
+export interface Push extends TargetReference {
   receiptId: string;
   action: 'show' | 'withdraw';
   /** Pushes with the same tag share one tray entry. */
@@ -22,10 +23,6 @@ export interface Push {
   type: PushType;
   title: string;
   body: string;
-  /** These three are null in a test push, which opens nothing. */
-  projectId: string | null;
-  targetType: TargetType | null;
-  targetId: string | null;
 }
 
 export function conversationTag(conversationId: string): string {

@@ -13,7 +13,8 @@ import { NextPage } from '../common/NextPage';
 import { Pending } from '../common/Pending';
 import { dayName, timeOfDay } from '../common/time';
 import { useReplies, useUnsentReplies } from '../replies/replies';
-import { useUser, useWholeList, type List } from '../state/queries';
+import { useAccount } from '../state/contexts';
+import { useWholeList, type List } from '../state/queries';
 import { MessageBubble } from './MessageBubble';
 import { threadItems, type ThreadItem } from './threadItems';
 import { UnsentBubble } from './UnsentBubble';
@@ -36,7 +37,7 @@ function Note({ children }: { children: string }): ReactElement {
 }
 
 function EventNote({ entry }: { entry: ActivityEntry }): ReactElement {
-  return <Note>{`${describeInThread(entry, useUser().id)} · ${timeOfDay(entry.at)}`}</Note>;
+  return <Note>{`${describeInThread(entry, useAccount().userId)} · ${timeOfDay(entry.at)}`}</Note>;
 }
 
 function useThreadItems(id: string, { items: messages, query }: List<Message>): ThreadItem[] {

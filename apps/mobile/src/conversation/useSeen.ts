@@ -7,16 +7,15 @@ import { mayPass } from '../api/ApiError';
 import { usePager } from '../notifications/pager';
 import { useIsInForeground } from '../state/connectivity';
 import { useAccount, useCapabilities } from '../state/contexts';
-import { useUser } from '../state/queries';
 
 /** While a chat's newest message is in view it needs no banner, and its holder has seen it. */
 export function useSeen(conversation: Conversation, messages: Message[], isAtEnd: boolean): void {
-  const { api } = useAccount();
+  const { api, userId } = useAccount();
   const { tray } = useCapabilities();
   const pager = usePager();
   const isFocused = useIsFocused();
   const isLooking = useIsInForeground() && isFocused && isAtEnd;
-  const isMine = isHeldBy(conversation, useUser().id);
+  const isMine = isHeldBy(conversation, userId);
   const { id } = conversation;
 
   // A message's position is the version that it gave the conversation.

@@ -11,8 +11,7 @@ import { Platform, StyleSheet, type TextInput, type TextInputKeyPressEvent } fro
 import { useStore } from 'zustand';
 
 import { useProject } from '../projects/currentProject';
-import { useCapabilities } from '../state/contexts';
-import { useUser } from '../state/queries';
+import { useAccount, useCapabilities } from '../state/contexts';
 import { useReplies } from './replies';
 
 const COUNTER_FROM = limits.reply - 200;
@@ -29,7 +28,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const { hasKeyboard } = useCapabilities();
   const box = useRef<TextInput>(null);
   const text = useStore(drafts.texts, () => drafts.of(conversation.id));
-  const isMine = isHeldBy(conversation, useUser().id);
+  const isMine = isHeldBy(conversation, useAccount().userId);
   const isActive = useProject().status === 'active' && isMine;
   const canSend = isActive && replyTextField.safeParse(text).success;
   const length = countCodePoints(text.trim());

@@ -13,6 +13,7 @@ import { detectHandoff } from '../detection/detectHandoff';
 import { changeStatus } from './changeStatus';
 import { readConversation } from './conversationRecord';
 import { lastCustomerWords } from './messageRecord';
+import { whereItStands } from './standing';
 
 export interface HandoffCause {
   move: 'handOff' | 'release';
@@ -70,6 +71,7 @@ export async function handOff(
     targetType: 'conversation',
     targetId: id,
   });
+  // A release is rung by its job instead, since it can also happen in an archived project.
   if (cause.move === 'handOff')
     await change.services.startRinging(change, project, conversation, alert);
   return conversation;
@@ -87,7 +89,7 @@ export function requestHandoff(
       (await handOff(change, caller.project, id, { ...cause, detail: reason })) ??
       (await readConversation(change.tx, id));
     if (conversation.status === 'closed') {
-      throw new Refusal('wrong_status', 'This conversation is closed.');
+      throw new Refusal('wrong_status', whereItStands(conversation));
     }
     return conversation;
   });
